@@ -69,6 +69,8 @@ export const fontSizes = {
     body: ['15px', '22px'],
     caption: ['13px', '18px'],
     badge: ['12px', '16px'],
+    // No line height: iOS misaligns the text of a single-line TextInput that has one.
+    input: '15px',
 } as const;
 
 export const borderRadii = {
@@ -91,3 +93,6 @@ export const layoutSizes = {
 export const shadowStyles = {
     floating: { boxShadow: '0 8px 20px rgba(2, 6, 23, 0.4)' },
 } as const;
+
+/** The largest system text scale at which two lines fit in a bar of height `layoutSizes.control`. */
+export const MAX_BAR_FONT_SCALE = 1.35;
