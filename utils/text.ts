@@ -1,0 +1,20 @@
+const TRAILING_HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
+const LINE_BREAK_PATTERN = /[\n\r\u2028\u2029]/;
+
+/** Returns at most `maxLength` UTF-16 code units and never splits a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+    return text.length <= maxLength ? text : text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE_PATTERN, '');
+}
+
+/** Returns the trimmed lines of `text` that are not blank. */
+export function splitNonBlankLines(text: string): string[] {
+    return text
+        .split(LINE_BREAK_PATTERN)
+        .map((line) => line.trim())
+        .filter((line) => line !== '');
+}
+
+/** Collapses each run of whitespace into one space, then trims and truncates the result. */
+export function formatSingleLine(text: string, maxLength: number): string {
+    return truncateText(text.replace(/\s+/g, ' ').trim(), maxLength).trimEnd();
+}
