@@ -107,6 +107,7 @@ export function createCaptureService(context: ServiceContext, dependencies: Capt
     async function saveEntries(request: SaveRequest): Promise<CommitResult & { shouldOfferExactAlarms: boolean }> {
         const releaseLease = activeCaptures.acquireLease({});
         try {
+            adapters.captureActivity?.setSaveInProgress(true);
             const result = await fileMutex.runExclusive(() => commitEntries(request));
             if (result.savedItemIds.length === 0) return { ...result, shouldOfferExactAlarms: false };
             itemChanges.emit({ itemIds: result.savedItemIds });
@@ -120,6 +121,7 @@ export function createCaptureService(context: ServiceContext, dependencies: Capt
             return { ...result, shouldOfferExactAlarms: notifications === 'granted' && exactAlarms === 'denied' };
         } finally {
             releaseLease();
+            adapters.captureActivity?.setSaveInProgress(false);
         }
     }
 

@@ -40,6 +40,13 @@ export function createItemService(context: ServiceContext, dependencies: ItemSer
         if (changedIds.length > 0) publishChange(changedIds);
     }
 
+    async function eraseDeletedContent(): Promise<void> {
+        await cleanupService.purgeExpiredItems();
+        await removalRepository.truncateWriteAheadLog();
+        await cleanupService.clearUnusedCaches();
+        await cleanupService.deleteOrphanFiles();
+    }
+
     return {
         getItem: itemRepository.getItem,
         listItemSummaries: itemRepository.listItemSummaries,
@@ -99,14 +106,8 @@ export function createItemService(context: ServiceContext, dependencies: ItemSer
 
         async deleteAllItems(): Promise<void> {
             await removalRepository.markAllItemsExpired();
-            try {
-                await cleanupService.purgeExpiredItems();
-                await cleanupService.clearUnusedCaches();
-                await cleanupService.deleteOrphanFiles();
-                await removalRepository.truncateWriteAheadLog();
-            } finally {
-                publishChange('all');
-            }
+            await eraseDeletedContent().catch(logError);
+            publishChange('all');
         },
     };
 }

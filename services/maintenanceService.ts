@@ -41,11 +41,6 @@ export function createMaintenanceService(context: ServiceContext, dependencies: 
         return elapsedMs < 0 || elapsedMs >= MIN_BACKGROUND_SWEEP_INTERVAL_MS;
     }
 
-    /** Resolves once the Inbox can be shown, and never rejects. Scheduling and cleanup continue in the background. */
-    async function runMaintenance(trigger: MaintenanceTrigger): Promise<void> {
-        await backgroundTasks.trackTask(runSequence(trigger));
-    }
-
     async function runSequence(trigger: MaintenanceTrigger): Promise<void> {
         const itemUpdate = isSweepDue(trigger)
             ? expiryService.sweepExpiredItems()
@@ -54,6 +49,11 @@ export function createMaintenanceService(context: ServiceContext, dependencies: 
         void notificationService.rescheduleAllNotifications();
         void backgroundTasks.trackTask(cleanupService.deleteOrphanFiles());
         void backgroundTasks.trackTask(cleanupService.clearUnusedCaches());
+    }
+
+    /** Resolves once the Inbox can be shown, and never rejects. Scheduling and cleanup continue in the background. */
+    function runMaintenance(trigger: MaintenanceTrigger): Promise<void> {
+        return backgroundTasks.trackTask(runSequence(trigger));
     }
 
     function startForegroundMaintenance(): Unsubscribe {
