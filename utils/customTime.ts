@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import { DAY_MS, MINUTE_MS } from './durations';
 
 export type CustomTimeError = 'belowMinimum' | 'aboveMaximum';
@@ -10,4 +12,9 @@ export function validateCustomTime(remindAt: number, now: number): CustomTimeErr
     const leadTimeMs = remindAt - now;
     if (leadTimeMs < MIN_LEAD_TIME_MS) return 'belowMinimum';
     return leadTimeMs > MAX_LEAD_TIME_MS ? 'aboveMaximum' : null;
+}
+
+/** Returns the first full local hour that is more than one hour after `now`. */
+export function getDefaultCustomTime(now: number): number {
+    return dayjs(now).add(2, 'hour').startOf('hour').valueOf();
 }

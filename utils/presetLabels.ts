@@ -21,3 +21,9 @@ export function formatPresetTime(
     const dayFormat = getDayOffset(remindAt, now) < DAYS_PER_WEEK ? 'ddd' : 'ddd D MMM';
     return `${dayjs(remindAt).format(dayFormat)} ${timeOfDay}`;
 }
+
+/** A time that the user picked, with the label that confirms it, such as 'Tonight · 20:00'. */
+export interface ReminderChoice {
+    remindAt: number;
+    label: string;
+}

@@ -67,7 +67,12 @@ export function BottomSheet({
                             <View className="mb-2 h-[5px] w-10 self-center rounded-pill bg-subtle/40" />
                             <View className="min-h-touch flex-row items-center gap-2">
                                 {onBack && (
-                                    <IconButton icon="arrow-back" accessibilityLabel="Back" isFilled onPress={onBack} />
+                                    <IconButton
+                                        icon="arrow-back"
+                                        accessibilityLabel="Back"
+                                        variant="filled"
+                                        onPress={onBack}
+                                    />
                                 )}
                                 <AppText
                                     variant="heading"
@@ -81,7 +86,7 @@ export function BottomSheet({
                                     <IconButton
                                         icon="close"
                                         accessibilityLabel="Close"
-                                        isFilled
+                                        variant="filled"
                                         onPress={handleDismiss}
                                     />
                                 )}

@@ -9,7 +9,7 @@ interface GroupedListProps {
 export function GroupedList({ children }: GroupedListProps) {
     const rows = Children.toArray(children).filter(isValidElement);
     return (
-        <View className="overflow-hidden rounded-row border border-outline bg-surface/[.66]">
+        <View className="overflow-hidden rounded-row border border-outline bg-card">
             {rows.map((row, index) => (
                 <Fragment key={row.key}>
                     {index > 0 && <View className="h-px bg-outline" />}

@@ -14,7 +14,7 @@ const VARIANTS = {
 } as const;
 
 const SHAPE_CLASSES = {
-    block: 'min-h-control rounded-row px-5',
+    block: 'min-h-control rounded-row px-4',
     pill: 'min-h-touch rounded-pill px-3',
 };
 

@@ -17,7 +17,7 @@ export function Scrim({ opacity, onPress }: ScrimProps) {
                 importantForAccessibility="no"
                 tabIndex={-1}
                 onPress={onPress}
-                className="flex-1 bg-backdrop/[.65]"
+                className="flex-1 bg-scrim"
             />
         </Animated.View>
     );

@@ -6,6 +6,8 @@ export const colors = {
     surface: '#1e293b',
     raised: '#334155',
     due: '#282a50',
+    card: 'rgba(30, 41, 59, 0.66)',
+    scrim: 'rgba(2, 6, 23, 0.65)',
     outline: 'rgba(255, 255, 255, 0.09)',
     accent: '#9f6efa',
     accentFill: '#7c3aed',

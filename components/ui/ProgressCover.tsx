@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { ProgressMessage } from './ProgressMessage';
+
+const SPINNER_DELAY_MS = 250;
+
+interface ProgressCoverProps {
+    title: string;
+    detail?: string;
+}
+
+/** Blocks touches on its parent at once, and shows a spinner only if it stays mounted for `SPINNER_DELAY_MS`. */
+export function ProgressCover({ title, detail }: ProgressCoverProps) {
+    const [isSpinnerVisible, setIsSpinnerVisible] = useState(false);
+
+    useEffect(() => {
+        const timeoutId = setTimeout(() => setIsSpinnerVisible(true), SPINNER_DELAY_MS);
+        return () => clearTimeout(timeoutId);
+    }, []);
+
+    return (
+        <View className="absolute inset-0" collapsable={false}>
+            {isSpinnerVisible && (
+                <View className="flex-1 items-center justify-center bg-scrim">
+                    <View aria-live="polite" className="min-w-48 rounded-dialog border border-outline bg-surface px-6">
+                        <ProgressMessage title={title} detail={detail} />
+                    </View>
+                </View>
+            )}
+        </View>
+    );
+}
