@@ -1,0 +1,131 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useCaptureForm } from '../../hooks/useCaptureForm';
+import { useCaptureSave } from '../../hooks/useCaptureSave';
+import type { CaptureDraft, SharePayload } from '../../utils/captureTypes';
+import type { ReminderChoice } from '../../utils/presetLabels';
+import { CustomTimePicker } from '../scheduling/CustomTimePicker';
+import { PresetList } from '../scheduling/PresetList';
+import { BottomSheet } from '../ui/BottomSheet';
+import { DialogBox } from '../ui/DialogBox';
+import { LabelButton } from '../ui/LabelButton';
+import { Overlay } from '../ui/Overlay';
+import { ProgressCover } from '../ui/ProgressCover';
+import { showToast } from '../ui/ToastHost';
+import { CaptureFormFields } from './CaptureFormFields';
+import { ContentSourceButtons } from './ContentSourceButtons';
+import { DuplicatePrompt } from './DuplicatePrompt';
+import { ExactAlarmOffer } from './ExactAlarmOffer';
+
+interface CaptureSheetProps {
+    /** Null starts with the text field. */
+    initialDraft: CaptureDraft | null;
+    /** When set, the sheet offers the text field and the file pickers as other sources. */
+    onPayloadPicked?: (payload: SharePayload) => void;
+    onClose: (outcome: 'saved' | 'dismissed') => void;
+}
+
+export function CaptureSheet({ initialDraft, onPayloadPicked, onClose }: CaptureSheetProps) {
+    const form = useCaptureForm(initialDraft);
+    const [outcome, setOutcome] = useState<'saved' | 'dismissed' | null>(null);
+    const [isCustomPickerOpen, setIsCustomPickerOpen] = useState(false);
+    const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
+    const { step, savingEntryNumber, startSave, resolveDuplicate } = useCaptureSave({
+        onSaved: handleSaved,
+        onFailed(failures, savedCount) {
+            setIsCustomPickerOpen(false);
+            form.applySaveFailures(failures, savedCount);
+        },
+    });
+
+    function handleSaved(reminder: ReminderChoice) {
+        showToast('success', 'Saved', reminder.label);
+        setOutcome('saved');
+    }
+
+    async function handleTimeSelect(reminder: ReminderChoice) {
+        Keyboard.dismiss();
+        const entries = await form.resolveEntries();
+        if (entries.length === 0) setIsCustomPickerOpen(false);
+        else await startSave({ entries, title: form.title, reminder });
+    }
+
+    function handleDismissAttempt() {
+        if (savingEntryNumber !== null || outcome !== null) return;
+        if (step.name === 'exactAlarmOffer') handleSaved(step.reminder);
+        else if (form.hasTypedInput) setIsDiscardDialogOpen(true);
+        else setOutcome('dismissed');
+    }
+
+    function handleDiscard() {
+        setIsDiscardDialogOpen(false);
+        setOutcome('dismissed');
+    }
+
+    function getTitle() {
+        if (step.name === 'duplicate') return 'Already in inbox, update time?';
+        if (step.name === 'exactAlarmOffer') return 'One more thing';
+        if (isCustomPickerOpen) return 'Pick a time';
+        return form.entries.length > 1 ? `Save ${form.entries.length} items` : 'Save for later';
+    }
+
+    function renderBody() {
+        if (step.name === 'duplicate') {
+            return (
+                <DuplicatePrompt
+                    duplicate={step.duplicate}
+                    newRemindAt={step.request.reminder.remindAt}
+                    onResolve={resolveDuplicate}
+                />
+            );
+        }
+        if (step.name === 'exactAlarmOffer') return <ExactAlarmOffer onAnswered={() => handleSaved(step.reminder)} />;
+        if (isCustomPickerOpen) return <CustomTimePicker onConfirm={handleTimeSelect} />;
+        return (
+            <>
+                <CaptureFormFields form={form} />
+                {onPayloadPicked && <ContentSourceButtons form={form} onPayloadPicked={onPayloadPicked} />}
+                {form.canSave ? (
+                    <PresetList onSelect={handleTimeSelect} onCustomPress={() => setIsCustomPickerOpen(true)} />
+                ) : (
+                    <LabelButton label="Close" variant="secondary" onPress={handleDiscard} />
+                )}
+            </>
+        );
+    }
+
+    return (
+        <>
+            <BottomSheet
+                title={getTitle()}
+                isClosing={outcome !== null}
+                hasCloseButton={form.canSave}
+                onDismissAttempt={handleDismissAttempt}
+                onBack={isCustomPickerOpen && step.name === 'editing' ? () => setIsCustomPickerOpen(false) : undefined}
+                onClose={() => onClose(outcome ?? 'dismissed')}
+            >
+                {renderBody()}
+            </BottomSheet>
+            {savingEntryNumber !== null && (
+                <ProgressCover
+                    title="Saving"
+                    detail={form.entries.length > 1 ? `${savingEntryNumber} of ${form.entries.length}` : undefined}
+                />
+            )}
+            {isDiscardDialogOpen && (
+                <Overlay>
+                    <DialogBox
+                        icon="trash-outline"
+                        title="Discard what you typed?"
+                        description="Pick a time to keep it."
+                        confirmLabel="Discard"
+                        isDestructive
+                        onConfirm={handleDiscard}
+                        onCancel={() => setIsDiscardDialogOpen(false)}
+                    />
+                </Overlay>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+
+import { useAppContext } from '../../hooks/useAppContext';
+import type { CaptureForm } from '../../hooks/useCaptureForm';
+import type { SharedFile, SharePayload } from '../../utils/captureTypes';
+import { KIND_APPEARANCES } from '../itemList/kindAppearances';
+import { LabelButton } from '../ui/LabelButton';
+
+const BUTTON_PROPS = { variant: 'secondary', shape: 'pill', className: 'grow' } as const;
+
+interface ContentSourceButtonsProps {
+    form: CaptureForm;
+    onPayloadPicked: (payload: SharePayload) => void;
+}
+
+/** The alternatives to the clipboard that the "+" sheet offers. */
+export function ContentSourceButtons({ form, onPayloadPicked }: ContentSourceButtonsProps) {
+    const { adapters, runUserAction } = useAppContext();
+    const { filePicker } = adapters;
+
+    function openPicker(failureTitle: string, pickFiles: () => Promise<SharedFile[]>) {
+        void runUserAction(failureTitle, async () => {
+            const files = await pickFiles();
+            if (files.length > 0) onPayloadPicked({ files, text: form.typedText ?? undefined });
+        });
+    }
+
+    return (
+        <View className="flex-row flex-wrap gap-2">
+            {form.typedText === null && (
+                <LabelButton
+                    {...BUTTON_PROPS}
+                    label="Type"
+                    icon="create-outline"
+                    onPress={() => form.changeTypedText('')}
+                />
+            )}
+            <LabelButton
+                {...BUTTON_PROPS}
+                label="Photo"
+                icon={KIND_APPEARANCES.image.icon}
+                onPress={() => openPicker("Couldn't open your photos", () => filePicker.pickImages())}
+            />
+            <LabelButton
+                {...BUTTON_PROPS}
+                label="PDF"
+                icon={KIND_APPEARANCES.pdf.icon}
+                onPress={() => openPicker("Couldn't open your files", () => filePicker.pickPdfs())}
+            />
+        </View>
+    );
+}
