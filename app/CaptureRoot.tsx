@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { CaptureHost } from '../components/capture/CaptureHost';
+import { TOAST_DURATIONS_MS } from '../components/ui/ToastHost';
+import { useAppContext } from '../hooks/useAppContext';
+import { useCaptureQueue } from '../hooks/useCaptureQueue';
+import type { AppDependencies } from './appDependencies';
+import { RootProviders } from './RootProviders';
+
+function CaptureContent() {
+    const { adapters, services } = useAppContext();
+    const captureQueue = useCaptureQueue({ receivesShares: true });
+    const finalOutcome = useStore(captureQueue, (state) => (state.requests.length === 0 ? state.lastOutcome : null));
+
+    // Returns to the sending app after the toast and the scheduling, unless another share arrives first.
+    useEffect(() => {
+        if (finalOutcome === null) return;
+        let isQueueEmpty = true;
+        async function finishActivityWhenIdle() {
+            await services.waitUntilIdle();
+            if (isQueueEmpty) adapters.captureActivity?.finishActivity();
+        }
+        const delayMs = finalOutcome === 'saved' ? TOAST_DURATIONS_MS.success : 0;
+        const timeoutId = setTimeout(() => void finishActivityWhenIdle(), delayMs);
+        return () => {
+            isQueueEmpty = false;
+            clearTimeout(timeoutId);
+        };
+    }, [adapters, finalOutcome, services]);
+
+    return <CaptureHost captureQueue={captureQueue} />;
+}
+
+interface CaptureRootProps {
+    dependencies: AppDependencies;
+}
+
+/** The root of Android's translucent capture activity. It loads no list and runs no sweep. */
+export function CaptureRoot({ dependencies }: CaptureRootProps) {
+    return (
+        <RootProviders dependencies={dependencies}>
+            <CaptureContent />
+        </RootProviders>
+    );
+}

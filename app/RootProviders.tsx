@@ -1,0 +1,24 @@
+import '../global.css';
+
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { OverlayHost } from '../components/ui/Overlay';
+import { ToastHost } from '../components/ui/ToastHost';
+import { RenderErrorBoundary } from './RenderErrorBoundary';
+import { StartupGate, type StartupGateProps } from './StartupGate';
+
+/** The providers that both roots need. */
+export function RootProviders({ dependencies, prepareLaunch, children }: StartupGateProps) {
+    return (
+        <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden' }}>
+            <StatusBar style="light" />
+            <RenderErrorBoundary adapters={dependencies.adapters}>
+                <StartupGate dependencies={dependencies} prepareLaunch={prepareLaunch}>
+                    <OverlayHost>{children}</OverlayHost>
+                    <ToastHost />
+                </StartupGate>
+            </RenderErrorBoundary>
+        </GestureHandlerRootView>
+    );
+}
