@@ -37,7 +37,6 @@ export function useCaptureSave({ onSaved, onFailed }: CaptureSaveOptions) {
 
     async function saveEntries({ entries, title, reminder }: SaveRequest, duplicateToUpdate?: DuplicateLink) {
         setSavingEntryNumber(1);
-        adapters.captureActivity?.setSaveInProgress(true);
         const { savedItemIds, failures, shouldOfferExactAlarms } = await captureService.saveEntries({
             entries,
             title,
@@ -45,7 +44,6 @@ export function useCaptureSave({ onSaved, onFailed }: CaptureSaveOptions) {
             duplicateToUpdate,
             onProgress: setSavingEntryNumber,
         });
-        adapters.captureActivity?.setSaveInProgress(false);
         setSavingEntryNumber(null);
 
         if (failures.length > 0) {
