@@ -15,7 +15,7 @@ interface NotifierSnapshot {
 const MIN_SCHEDULE_LEAD_MS = 5 * SECOND_MS;
 
 /** The only code that schedules, cancels or dismisses notifications. Passes must not overlap. */
-export function createNotificationReconciler({ adapters, itemRepository, notificationRepository }: ServiceContext) {
+export function createNotificationReconciler({ adapters, notificationRepository }: ServiceContext) {
     const { clock, notifier, logError } = adapters;
 
     function getEarliestTriggerTime(): number {
@@ -41,9 +41,7 @@ export function createNotificationReconciler({ adapters, itemRepository, notific
         if (deliveredItems.length === 0) return items;
 
         const deliveredItemIds = new Set(deliveredItems.map(({ id }) => id));
-        await itemRepository.transitionItems([...deliveredItemIds], (state) =>
-            state.remindAt <= deliveryCutoff ? { ...state, notifiedAt: takenAt } : null,
-        );
+        await notificationRepository.markItemsNotified([...deliveredItemIds], takenAt, deliveryCutoff);
         return items.filter(({ id }) => !deliveredItemIds.has(id));
     }
 
@@ -79,11 +77,7 @@ export function createNotificationReconciler({ adapters, itemRepository, notific
         if (!isPresented && !snapshot.pendingRequests.has(notificationId)) await scheduleRequest(planned);
 
         const itemIds = coveredItems.filter((item) => item.notificationId !== notificationId).map(({ id }) => id);
-        if (itemIds.length === 0) return;
-        // An item that was snoozed during this pass has another remindAt and must stay unscheduled.
-        await itemRepository.transitionItems(itemIds, (state) =>
-            state.remindAt === fireAt ? { ...state, notificationId } : null,
-        );
+        if (itemIds.length > 0) await notificationRepository.assignNotificationId(itemIds, notificationId, fireAt);
     }
 
     function shouldReplaceRequest(planned: PlannedNotification, snapshot: NotifierSnapshot, isFullPass: boolean) {

@@ -33,6 +33,20 @@ export function createNotificationRepository({ database, writeMutex }: Connectio
             return rows.map(({ value }) => value);
         },
 
+        /** Skips an item that is no longer due at `remindAt`, because a snooze changed it during the pass. */
+        async assignNotificationId(itemIds: string[], notificationId: string, remindAt: number): Promise<void> {
+            const sql = `UPDATE items SET notificationId = ? WHERE remindAt = ? AND id IN ${JSON_ARRAY_PARAMETER}`;
+            const values = [notificationId, remindAt, JSON.stringify(itemIds)];
+            await writeMutex.runExclusive(() => database.runAsync(sql, values));
+        },
+
+        /** Skips an item that a snooze moved beyond `maxRemindAt` during the pass. */
+        async markItemsNotified(itemIds: string[], notifiedAt: number, maxRemindAt: number): Promise<void> {
+            const sql = `UPDATE items SET notifiedAt = ? WHERE remindAt <= ? AND id IN ${JSON_ARRAY_PARAMETER}`;
+            const values = [notifiedAt, maxRemindAt, JSON.stringify(itemIds)];
+            await writeMutex.runExclusive(() => database.runAsync(sql, values));
+        },
+
         async clearNotificationIds(notificationIds: string[]): Promise<void> {
             if (notificationIds.length === 0) return;
             const sql = `UPDATE items SET notificationId = NULL WHERE notificationId IN ${JSON_ARRAY_PARAMETER}`;

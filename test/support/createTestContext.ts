@@ -103,6 +103,8 @@ function createDeviceHelpers(device: FakeDevice, databaseFile: DatabaseFile, ser
 
         /** Inserts the links 'item-0', 'item-1' and so on without change events, then runs launch maintenance. */
         async seedItems(itemCount: number, getOverrides: (index: number) => Partial<Item> = () => ({})) {
+            // A device that holds items has been through the permission prompt of its first save.
+            await services.permissionService.requestPermissionOnce();
             const itemRepository = createItemRepository({ database, writeMutex: new Mutex() });
             await database.withTransactionAsync(async () => {
                 for (let index = 0; index < itemCount; index += 1) {
