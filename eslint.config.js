@@ -115,6 +115,8 @@ module.exports = defineConfig([
             '@typescript-eslint/ban-ts-comment': 'error',
             '@typescript-eslint/no-explicit-any': 'error',
             '@typescript-eslint/no-non-null-assertion': 'error',
+            // tsc checks namespace members. This rule misses the enums that a package re-exports.
+            'import/namespace': 'off',
         },
     },
     {
