@@ -12,7 +12,9 @@ import {
     sqlite,
     taskManager,
 } from './test/nativeMocks';
+import { renderAsync } from '@testing-library/react-native';
 import { BackgroundTaskResult } from 'expo-background-task';
+import * as React from 'react';
 import type { AppDependencies } from './app/appDependencies';
 
 // The services and adapters are real. The views are host components, whose props expose the dependencies.
@@ -41,14 +43,14 @@ function killProcess(): void {
 /** Evaluates the bundle in a new JavaScript runtime, and mounts nothing. */
 function startRuntime() {
     jest.resetModules();
+    // Hooks work only with the React instance of the test renderer.
+    jest.doMock('react', () => React);
     const registerComponent = jest.spyOn(jest.requireActual('react-native').AppRegistry, 'registerComponent');
     jest.requireActual('./index');
     const componentProviders = Object.fromEntries(registerComponent.mock.calls);
 
     async function mountRoot(appKey: string, rootType: string): Promise<AppDependencies> {
-        const { createElement } = jest.requireActual('react');
-        const { renderAsync } = jest.requireActual('@testing-library/react-native/pure');
-        const { root } = await renderAsync(createElement(componentProviders[appKey]()));
+        const { root } = await renderAsync(React.createElement(componentProviders[appKey]()));
         return root.findByType('SafeAreaProvider').findByType(rootType).props.dependencies;
     }
 

@@ -14,7 +14,8 @@ const styles = StyleSheet.create({ pdf: { flex: 1, width: '100%', backgroundColo
 
 /**
  * The library percent-decodes `source.uri`, and Android parses the result as a URI again. Without one more level of
- * encoding, a content URI no longer matches its grant, which crashes the app, and a `:` in a file name reads as a scheme.
+ * encoding, a content URI no longer matches its grant, which crashes the app, and a `:` in a file name reads as
+ * a scheme.
  */
 function encodeSourceUri(uri: string): string {
     return Platform.OS === 'android' ? encodeURIComponent(uri) : uri;

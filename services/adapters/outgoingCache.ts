@@ -12,7 +12,7 @@ export interface OutgoingCache {
     /** Returns the URI of the copy. */
     createCopy(storedFile: File, displayName: string): Promise<string>;
     deleteCopy(storedFile: File): void;
-    /** Keeps the latest copy of this runtime: an Android receiver can open it after the user has returned to the app. */
+    /** Keeps the latest copy of this runtime: an Android receiver can open it after the user has returned. */
     deletePreviousCopies(): void;
 }
 

@@ -41,13 +41,23 @@ export const nativeModules = {
     ...taskManagerModules,
 };
 
-// jest-expo has already loaded its mock of expo-modules-core, which does not read modules from `expo.modules`.
-jest.resetModules();
-jest.dontMock('expo-modules-core');
-Object.assign(globalThis.expo.modules, nativeModules);
-// With jest-expo's ExpoGo module, the libraries would behave as they do in Expo Go.
-delete jest.requireActual('expo-modules-core').NativeModulesProxy.ExpoGo;
+function requireOptionalNativeModule(moduleName: keyof typeof nativeModules) {
+    return nativeModules[moduleName] ?? null;
+}
 
+function requireNativeModule(moduleName: keyof typeof nativeModules) {
+    const nativeModule = requireOptionalNativeModule(moduleName);
+    if (!nativeModule) throw new Error(`moduleName ${moduleName} has no mock on this platform`);
+    return nativeModule;
+}
+
+// jest-expo has already loaded its own mock of expo-modules-core, in which the libraries behave as in Expo Go.
+jest.resetModules();
+jest.doMock('expo-modules-core', () => ({
+    ...jest.requireActual('expo-modules-core'),
+    requireNativeModule,
+    requireOptionalNativeModule,
+}));
 jest.doMock('expo-sqlite', () => sqlite);
 jest.doMock('react-native-blob-util', () => blobUtil);
 jest.doMock('react-native/Libraries/AppState/AppState', () => ({ default: appState }));

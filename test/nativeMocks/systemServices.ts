@@ -12,6 +12,8 @@ export const systemServiceModules = {
     CaptureActivity: IS_ANDROID ? { finishActivity: jest.fn(), setSaveInProgress: jest.fn() } : undefined,
     ExponentConstants: { executionEnvironment: 'bare', manifest: appConfig.expo },
     ExponentImagePicker: { launchImageLibraryAsync: jest.fn(async (): Promise<object> => CANCELED_PICKER_RESULT) },
+    ExpoApplication: {},
+    ExpoAsset: {},
     ExpoCrypto: { randomUUID },
     ExpoCryptoAES: { EncryptionKey: class {}, SealedData: class {} },
     ExpoDocumentPicker: { getDocumentAsync: jest.fn(async (): Promise<object> => CANCELED_PICKER_RESULT) },
