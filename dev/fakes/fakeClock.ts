@@ -4,6 +4,7 @@ import { createEventEmitter } from '../../utils/eventEmitter';
 export interface FakeClock extends Clock {
     /** Moves the time by `durationMs`, which may be negative, and emits a tick. */
     advanceClock(durationMs: number): void;
+    emitTick(): void;
 }
 
 /** The time is `getBaseTime()` plus every advance, so a constant base time gives a frozen clock. */
@@ -14,6 +15,7 @@ export function createFakeClock(getBaseTime: () => number): FakeClock {
     return {
         getCurrentTime: () => getBaseTime() + offsetMs,
         subscribeToTicks: ticks.subscribe,
+        emitTick: ticks.emit,
         advanceClock(durationMs) {
             offsetMs += durationMs;
             ticks.emit();

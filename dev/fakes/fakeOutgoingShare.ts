@@ -6,16 +6,13 @@ export interface FakeOutgoingShare extends OutgoingShare {
     sharedContents: OutgoingContent[];
 }
 
-export function createFakeOutgoingShare(): FakeOutgoingShare {
+export function createFakeOutgoingShare(onShare?: (content: OutgoingContent) => void): FakeOutgoingShare {
     const sharedContents: OutgoingContent[] = [];
 
-    return {
-        sharedContents,
-        async shareText(text) {
-            sharedContents.push({ text });
-        },
-        async shareFile(file) {
-            sharedContents.push(file);
-        },
-    };
+    async function shareContent(content: OutgoingContent) {
+        sharedContents.push(content);
+        onShare?.(content);
+    }
+
+    return { sharedContents, shareText: (text) => shareContent({ text }), shareFile: shareContent };
 }

@@ -1,0 +1,24 @@
+// Expo's dev server calls Promise.withResolvers, which Node 20 lacks.
+require('core-js/actual/promise/with-resolvers');
+
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const { copyStaticFiles } = require('./copyStaticFiles');
+
+copyStaticFiles();
+
+const repositoryRoot = path.resolve(__dirname, '..');
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [repositoryRoot];
+// expo-sqlite runs as WebAssembly in the browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
+    input: path.join(repositoryRoot, 'global.css'),
+    configPath: path.join(__dirname, 'tailwind.config.js'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+});

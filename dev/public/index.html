@@ -1,0 +1,31 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="color-scheme" content="dark" />
+        <title>Soonbox</title>
+        <link rel="icon" href="/dist/icon.png" />
+        <!-- With the worker module loaded here, pdf.js runs on the main thread and fetches nothing later. -->
+        <script type="module" src="/dist/pdf.worker.min.mjs"></script>
+        <script type="module" src="/dist/pdf.min.mjs"></script>
+        <style>
+            html,
+            body,
+            #root {
+                height: 100%;
+            }
+            body {
+                margin: 0;
+                overflow: hidden;
+                background: #020617;
+            }
+            #root {
+                display: flex;
+            }
+        </style>
+    </head>
+    <body>
+        <div id="root"></div>
+    </body>
+</html>
