@@ -28,6 +28,8 @@ export function createCleanupService(context: ServiceContext, thumbnailService: 
             }
         }
         if (purgedIds.length > 0) await removalRepository.deleteRows(purgedIds);
+        // Unconditional, because an earlier process can have stopped between the two steps.
+        await removalRepository.truncateWriteAheadLog();
     }
 
     function deleteOrphanFiles(): Promise<void> {
@@ -36,7 +38,7 @@ export function createCleanupService(context: ServiceContext, thumbnailService: 
                 fileStorage.listFiles('items'),
                 fileStorage.listFiles('thumbnails'),
             ]);
-            const referencedPaths = new Set((await removalRepository.listItemPaths()).flatMap(listPaths));
+            const referencedPaths = new Set((await removalRepository.listItemPaths('all')).flatMap(listPaths));
             const orphanPaths = storedPaths.flat().filter((path) => !referencedPaths.has(path));
             for (const path of orphanPaths) await fileStorage.deleteFile(path).catch(logError);
         });
@@ -49,5 +51,13 @@ export function createCleanupService(context: ServiceContext, thumbnailService: 
         });
     }
 
-    return { purgeExpiredItems, deleteOrphanFiles, clearUnusedCaches };
+    /** Deletes the files of `itemIds` ahead of their rows, and empties the caches and the write-ahead log. */
+    async function freeStorage(itemIds: string[] | 'all'): Promise<void> {
+        const paths = (await removalRepository.listItemPaths(itemIds)).flatMap(listPaths);
+        for (const path of paths) await fileStorage.deleteFile(path).catch(logError);
+        await clearUnusedCaches().catch(logError);
+        await removalRepository.truncateWriteAheadLog().catch(logError);
+    }
+
+    return { purgeExpiredItems, deleteOrphanFiles, clearUnusedCaches, freeStorage };
 }

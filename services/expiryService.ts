@@ -1,3 +1,4 @@
+import { DAY_MS } from '../utils/durations';
 import type { CleanupService } from './cleanupService';
 import type { NotificationService } from './notificationService';
 import type { ResponseProcessor } from './responseProcessor';
@@ -11,22 +12,26 @@ interface ExpiryServiceDependencies {
 
 export type ExpiryService = ReturnType<typeof createExpiryService>;
 
+/** Delays expiry while the response queue fails. Waiting without a limit would disable expiry. */
+const QUEUE_FAILURE_DELAY_MS = 3 * DAY_MS;
+
 export function createExpiryService(context: ServiceContext, dependencies: ExpiryServiceDependencies) {
-    const { adapters, removalRepository, settingsService, itemChanges, pinnedItemIds } = context;
+    const { adapters, removalRepository, settingsService, itemChanges, pinnedItemIds, backgroundTasks } = context;
     const { cleanupService, notificationService, responseProcessor } = dependencies;
 
-    /** Also finishes any removal that an earlier sweep or deletion left incomplete. */
+    /** Files and rows are deleted in the background, including those that an interrupted removal left. */
     async function sweepExpiredItems(): Promise<void> {
         // A queued response can complete, snooze or open an item that would otherwise expire now.
-        await responseProcessor.processQueuedResponses();
-        const now = adapters.clock.getCurrentTime();
-        const markedCount = await removalRepository.markOutdatedItemsExpired(now, pinnedItemIds.listLeasedValues());
+        const isQueueProcessed = await responseProcessor.processQueuedResponses();
+        const sweepTime = adapters.clock.getCurrentTime() - (isQueueProcessed ? 0 : QUEUE_FAILURE_DELAY_MS);
+        const excludedItemIds = pinnedItemIds.listLeasedValues();
+        const markedCount = await removalRepository.markOutdatedItemsExpired(sweepTime, excludedItemIds);
         if (markedCount > 0) {
             itemChanges.emit({ itemIds: 'all' });
             void notificationService.reconcileNotifications();
         }
+        void backgroundTasks.trackTask(cleanupService.purgeExpiredItems());
         await settingsService.reloadSettings();
-        await cleanupService.purgeExpiredItems();
     }
 
     return { sweepExpiredItems, pinItem: pinnedItemIds.acquireLease };

@@ -139,11 +139,12 @@ it.each([
 
 describe('deleting', () => {
     it('removes the row, the file and the thumbnail of only the given item', async () => {
-        const { itemService, database, saveImage, savePdf, listStoredPaths } = await createTestContext();
+        const { itemService, database, saveImage, savePdf, listStoredPaths, waitUntilIdle } = await createTestContext();
         const image = await saveImage();
         const pdf = await savePdf();
 
         await itemService.deleteItems([image.id]);
+        await waitUntilIdle();
 
         expect(await database.getAllAsync('SELECT id FROM items', [])).toEqual([{ id: pdf.id }]);
         expect(await listStoredPaths()).toEqual([pdf.filePath]);

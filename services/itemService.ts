@@ -1,3 +1,4 @@
+import { isStorageFullError } from '../utils/errors';
 import { getDefaultTitle, normalizeTitle } from '../utils/itemTitles';
 import {
     applyCompletion,
@@ -40,11 +41,21 @@ export function createItemService(context: ServiceContext, dependencies: ItemSer
         if (changedIds.length > 0) publishChange(changedIds);
     }
 
-    async function eraseDeletedContent(): Promise<void> {
-        await cleanupService.purgeExpiredItems();
-        await removalRepository.truncateWriteAheadLog();
-        await cleanupService.clearUnusedCaches();
-        await cleanupService.deleteOrphanFiles();
+    /** Marking commits the deletion. On a full disk the files go first, because the mark itself needs free space. */
+    async function commitDeletion(itemIds: ItemChange['itemIds']): Promise<void> {
+        try {
+            await removalRepository.markItemsExpired(itemIds);
+        } catch (error) {
+            if (!isStorageFullError(error)) throw error;
+            await cleanupService.freeStorage(itemIds);
+            await removalRepository.markItemsExpired(itemIds);
+        }
+        publishChange(itemIds);
+    }
+
+    /** A failure is only logged, because the next sweep finishes the work. */
+    function eraseDeletedContent(): Promise<void> {
+        return backgroundTasks.trackTask(cleanupService.purgeExpiredItems().then(cleanupService.clearUnusedCaches));
     }
 
     return {
@@ -96,18 +107,16 @@ export function createItemService(context: ServiceContext, dependencies: ItemSer
             publishChange([itemId]);
         },
 
-        /** Marking commits the deletion. A later failure is only logged, because the next sweep finishes the work. */
         async deleteItems(itemIds: string[]): Promise<void> {
-            await removalRepository.markItemsExpired(itemIds);
-            await cleanupService.purgeExpiredItems().catch(logError);
-            publishChange(itemIds);
-            void backgroundTasks.trackTask(cleanupService.clearUnusedCaches());
+            await commitDeletion(itemIds);
+            void eraseDeletedContent();
         },
 
+        /** Resolves after the content is erased. */
         async deleteAllItems(): Promise<void> {
-            await removalRepository.markAllItemsExpired();
-            await eraseDeletedContent().catch(logError);
-            publishChange('all');
+            await commitDeletion('all');
+            await eraseDeletedContent();
+            await cleanupService.deleteOrphanFiles().catch(logError);
         },
     };
 }

@@ -6,6 +6,7 @@ import type { NotificationService } from './notificationService';
 import type { PermissionService } from './permissionService';
 import type { ResponseProcessor } from './responseProcessor';
 import type { ServiceContext } from './serviceContext';
+import type { ThumbnailService } from './thumbnailService';
 import type { TimeZoneMonitor } from './timeZoneMonitor';
 
 type MaintenanceTrigger = 'launch' | 'foreground' | 'backgroundTask';
@@ -16,6 +17,7 @@ interface MaintenanceServiceDependencies {
     notificationService: NotificationService;
     permissionService: PermissionService;
     responseProcessor: ResponseProcessor;
+    thumbnailService: ThumbnailService;
     timeZoneMonitor: TimeZoneMonitor;
 }
 
@@ -31,6 +33,7 @@ export function createMaintenanceService(context: ServiceContext, dependencies: 
         notificationService,
         permissionService,
         responseProcessor,
+        thumbnailService,
         timeZoneMonitor,
     } = dependencies;
 
@@ -49,6 +52,7 @@ export function createMaintenanceService(context: ServiceContext, dependencies: 
         void notificationService.rescheduleAllNotifications();
         void backgroundTasks.trackTask(cleanupService.deleteOrphanFiles());
         void backgroundTasks.trackTask(cleanupService.clearUnusedCaches());
+        if (trigger === 'launch') void backgroundTasks.trackTask(thumbnailService.createMissingThumbnails());
     }
 
     /** Resolves once the Inbox can be shown, and never rejects. Scheduling and cleanup continue in the background. */

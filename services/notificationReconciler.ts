@@ -1,6 +1,7 @@
 import { SECOND_MS } from '../utils/durations';
 import { findDeliveredItems, getDeliveryCutoff } from '../utils/notificationDelivery';
-import { type NotifiableItem, type PlannedNotification, planNotifications } from '../utils/notificationPlan';
+import { getStoredNotificationId } from '../utils/notificationIds';
+import { planItemNotification, type PlannedNotification, planNotifications } from '../utils/notificationPlan';
 import type { ScheduledNotification } from './interfaces/notifier';
 import type { ServiceContext } from './serviceContext';
 
@@ -11,11 +12,18 @@ interface NotifierSnapshot {
     takenAt: number;
 }
 
+interface PassOptions {
+    /** Also replaces unchanged requests, because Android lists them even after their alarms are gone. */
+    isFullPass: boolean;
+    /** False when notification actions may still be queued. */
+    isQueueProcessed: boolean;
+}
+
 /** iOS rejects a trigger time that has passed when the call arrives, and Android drops the request. */
 const MIN_SCHEDULE_LEAD_MS = 5 * SECOND_MS;
 
 /** The only code that schedules, cancels or dismisses notifications. Passes must not overlap. */
-export function createNotificationReconciler({ adapters, notificationRepository }: ServiceContext) {
+export function createNotificationReconciler({ adapters, itemRepository, notificationRepository }: ServiceContext) {
     const { clock, notifier, logError } = adapters;
 
     function getEarliestTriggerTime(): number {
@@ -32,38 +40,49 @@ export function createNotificationReconciler({ adapters, notificationRepository 
         };
     }
 
-    /** Sets `notifiedAt` on the delivered items and returns the items that still need a notification. */
-    async function recordDeliveries({ pendingRequests, takenAt }: NotifierSnapshot): Promise<NotifiableItem[]> {
+    /** A request that is no longer pending was delivered if its time has come, and was lost otherwise. */
+    async function recordMissingRequests({ pendingRequests, takenAt }: NotifierSnapshot): Promise<void> {
         const deliveryCutoff = getDeliveryCutoff(takenAt);
-        // One instant beyond the limit proves the overflow. Later instants cannot affect the plan.
-        const items = await notificationRepository.listUnnotifiedItems(deliveryCutoff, notifier.maxPendingCount + 1);
-        const deliveredItems = findDeliveredItems(items, new Set(pendingRequests.keys()), deliveryCutoff);
-        if (deliveredItems.length === 0) return items;
-
-        const deliveredItemIds = new Set(deliveredItems.map(({ id }) => id));
-        await notificationRepository.markItemsNotified([...deliveredItemIds], takenAt, deliveryCutoff);
-        return items.filter(({ id }) => !deliveredItemIds.has(id));
+        const pendingStoredIds = [...pendingRequests.keys()].map(getStoredNotificationId);
+        const dueItems = await notificationRepository.listUnnotifiedItemsUntil(deliveryCutoff);
+        const deliveredItems = findDeliveredItems(dueItems, new Set(pendingStoredIds), deliveryCutoff);
+        const deliveredItemIds = deliveredItems.map(({ id }) => id);
+        await notificationRepository.markItemsNotified(deliveredItemIds, takenAt, deliveryCutoff);
+        await notificationRepository.resetLostReminders(deliveryCutoff, pendingStoredIds);
     }
 
-    /** Clears the identifiers of future requests that the system lost, which would later count as delivered. */
-    async function clearLostIds(items: NotifiableItem[], snapshot: NotifierSnapshot): Promise<NotifiableItem[]> {
-        const isLost = (id: string | null): id is string => id !== null && !snapshot.pendingRequests.has(id);
-        await notificationRepository.clearNotificationIds(items.map((item) => item.notificationId).filter(isLost));
-        return items.map((item) => (isLost(item.notificationId) ? { ...item, notificationId: null } : item));
+    /** Returns the planned notifications, earliest first. Loads only the items that get their own. */
+    async function loadPlan(): Promise<PlannedNotification[]> {
+        const { maxPendingCount } = notifier;
+        // One group beyond the limit proves the overflow. Later groups cannot affect the plan.
+        const groups = await notificationRepository.listReminderGroups(maxPendingCount + 1);
+        const { individualTimes, groupNotifications } = planNotifications(groups, maxPendingCount);
+        // The limit holds even if an edit adds items between the two queries. That edit queues another pass.
+        const maxItemCount = maxPendingCount - groupNotifications.length;
+        const items = await notificationRepository.listUnnotifiedItemsAt(individualTimes, maxItemCount);
+        const plan = [...items.map(planItemNotification), ...groupNotifications];
+        return plan.sort((first, second) => first.fireAt - second.fireAt);
     }
 
-    async function cancelUnplannedRequests(plannedIds: Set<string>, snapshot: NotifierSnapshot): Promise<void> {
-        const unplannedIds = [...snapshot.pendingRequests.keys()].filter((id) => !plannedIds.has(id));
+    /** A request for an item that is already due can be the snooze that iOS scheduled for a queued action. */
+    async function excludeNativeSnoozes(requests: ScheduledNotification[], now: number) {
+        const itemIds = requests.flatMap(({ itemId }) => itemId ?? []);
+        const items = await itemRepository.listItemSummaries('active', itemIds);
+        return requests.filter(({ itemId }) => !items.some((item) => item.id === itemId && item.remindAt <= now));
+    }
+
+    async function cancelRequests(requests: ScheduledNotification[]): Promise<void> {
+        const notificationIds = requests.map(({ notificationId }) => notificationId);
         // Cleared first: after a crash, an identifier without a pending request would count as delivered.
-        await notificationRepository.clearNotificationIds(unplannedIds);
-        for (const notificationId of unplannedIds) await notifier.cancel(notificationId).catch(logError);
+        await notificationRepository.clearNotificationIds(notificationIds.map(getStoredNotificationId));
+        for (const notificationId of notificationIds) await notifier.cancel(notificationId).catch(logError);
     }
 
-    async function dismissOutdatedNotifications(plannedIds: Set<string>, snapshot: NotifierSnapshot): Promise<void> {
-        const unplannedIds = snapshot.presentedIds.filter((id) => !plannedIds.has(id));
-        for (const notificationId of await notificationRepository.listUnreferencedIds(unplannedIds)) {
-            await notifier.dismissNotification(notificationId).catch(logError);
-        }
+    async function dismissUnreferencedNotifications(notificationIds: string[]): Promise<void> {
+        const storedIds = notificationIds.map(getStoredNotificationId);
+        const unreferencedIds = await notificationRepository.listUnreferencedIds(storedIds);
+        const outdatedIds = notificationIds.filter((id) => unreferencedIds.includes(getStoredNotificationId(id)));
+        for (const notificationId of outdatedIds) await notifier.dismissNotification(notificationId).catch(logError);
     }
 
     function scheduleRequest({ itemId, title, body, fireAt, notificationId }: PlannedNotification): Promise<void> {
@@ -71,13 +90,18 @@ export function createNotificationReconciler({ adapters, notificationRepository 
     }
 
     async function ensureRequestExists(planned: PlannedNotification, snapshot: NotifierSnapshot): Promise<void> {
-        const { notificationId, fireAt, coveredItems } = planned;
+        const { notificationId, fireAt } = planned;
         // True when the process stopped between scheduling the request and recording its identifier.
         const isPresented = fireAt <= snapshot.takenAt && snapshot.presentedIds.includes(notificationId);
         if (!isPresented && !snapshot.pendingRequests.has(notificationId)) await scheduleRequest(planned);
 
-        const itemIds = coveredItems.filter((item) => item.notificationId !== notificationId).map(({ id }) => id);
-        if (itemIds.length > 0) await notificationRepository.assignNotificationId(itemIds, notificationId, fireAt);
+        const storedId = getStoredNotificationId(notificationId);
+        if (planned.storedId !== storedId) await notificationRepository.assignNotificationId(planned, storedId);
+        if (planned.itemId !== null) return;
+        // A summary with an outdated count is cancelled last, so that its items are never without a request.
+        for (const id of snapshot.pendingRequests.keys()) {
+            if (id !== notificationId && getStoredNotificationId(id) === storedId) await notifier.cancel(id);
+        }
     }
 
     function shouldReplaceRequest(planned: PlannedNotification, snapshot: NotifierSnapshot, isFullPass: boolean) {
@@ -91,16 +115,18 @@ export function createNotificationReconciler({ adapters, notificationRepository 
         return isFullPass || request.title !== planned.title;
     }
 
-    /** A full pass also replaces unchanged requests, because Android lists them even after their alarms are gone. */
-    async function runPass(isFullPass: boolean): Promise<void> {
+    async function runPass({ isFullPass, isQueueProcessed }: PassOptions): Promise<void> {
         const snapshot = await takeSnapshot();
-        const undeliveredItems = await recordDeliveries(snapshot);
-        const items = await clearLostIds(undeliveredItems, snapshot);
-        const plan = planNotifications(items, notifier.maxPendingCount);
-        const plannedIds = new Set(plan.map(({ notificationId }) => notificationId));
+        await recordMissingRequests(snapshot);
+        const plan = await loadPlan();
+        const plannedStoredIds = new Set(plan.map(({ notificationId }) => getStoredNotificationId(notificationId)));
+        const isUnplanned = (id: string) => !plannedStoredIds.has(getStoredNotificationId(id));
 
-        await cancelUnplannedRequests(plannedIds, snapshot);
-        await dismissOutdatedNotifications(plannedIds, snapshot);
+        const requests = [...snapshot.pendingRequests.values()].filter((request) =>
+            isUnplanned(request.notificationId),
+        );
+        await cancelRequests(isQueueProcessed ? requests : await excludeNativeSnoozes(requests, snapshot.takenAt));
+        await dismissUnreferencedNotifications(snapshot.presentedIds.filter(isUnplanned));
         for (const planned of plan) await ensureRequestExists(planned, snapshot).catch(logError);
         for (const planned of plan) {
             if (shouldReplaceRequest(planned, snapshot, isFullPass)) await scheduleRequest(planned).catch(logError);

@@ -20,8 +20,8 @@ export function createNotificationService(context: ServiceContext, responseProce
         isFullPassRequired = false;
         try {
             // Otherwise the pass would cancel a snooze that iOS scheduled for an action that is still queued.
-            await responseProcessor.processQueuedResponses();
-            await reconciler.runPass(isFullPass);
+            const isQueueProcessed = await responseProcessor.processQueuedResponses();
+            await reconciler.runPass({ isFullPass, isQueueProcessed });
         } catch (error) {
             isFullPassRequired ||= isFullPass;
             throw error;

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { HOUR_MS } from '../utils/durations';
-import { applyCompletion, applySnooze, type ItemState } from '../utils/itemTransitions';
+import { applyCompletion, applyNewTime, applySnooze, type ItemState } from '../utils/itemTransitions';
 import { getDeliveryCutoff } from '../utils/notificationDelivery';
 import { buildItemNotificationId, parseItemNotificationId } from '../utils/notificationIds';
 import type { NotificationAction, NotificationResponse } from './interfaces/notifier';
@@ -18,7 +18,8 @@ export function createResponseProcessor(context: ServiceContext, tapDispatcher: 
 
     function applySnoozeAction(itemId: string, state: ItemState, respondedAt: number): ItemState | null {
         const remindAt = respondedAt + HOUR_MS;
-        const snoozedState = applySnooze(state, remindAt);
+        // The identifier stays valid when the time does not change, so every repeated report would count as a snooze.
+        const snoozedState = remindAt === state.remindAt ? applyNewTime(state, remindAt) : applySnooze(state, remindAt);
         if (snoozedState === null || remindAt > getDeliveryCutoff(clock.getCurrentTime())) return snoozedState;
         // An action this old comes from the iOS queue, whose native snooze has fired and must not be repeated.
         return { ...snoozedState, notificationId: buildItemNotificationId(itemId, remindAt) };
@@ -38,12 +39,23 @@ export function createResponseProcessor(context: ServiceContext, tapDispatcher: 
     async function applyResponse(response: NotificationResponse): Promise<void> {
         if (response.type === 'tap') tapDispatcher.dispatchTap(response);
         else await applyAction(response);
+    }
+
+    async function consumeResponse(response: NotificationResponse): Promise<void> {
+        await applyResponse(response);
         await notifier.removeQueuedResponse(response).catch(logError);
     }
 
-    function processQueuedResponses(): Promise<void> {
+    /** Logs a failure and returns false. The remaining responses stay queued. */
+    function processQueuedResponses(): Promise<boolean> {
         return responseMutex.runExclusive(async () => {
-            for (const response of await notifier.listQueuedResponses()) await applyResponse(response);
+            try {
+                for (const response of await notifier.listQueuedResponses()) await consumeResponse(response);
+                return true;
+            } catch (error) {
+                logError(error);
+                return false;
+            }
         });
     }
 
@@ -51,8 +63,11 @@ export function createResponseProcessor(context: ServiceContext, tapDispatcher: 
     async function processResponse(response: NotificationResponse): Promise<void> {
         // A tap does not wait for the queue: it has to pin its item before a concurrent sweep.
         if (response.type === 'tap') tapDispatcher.dispatchTap(response);
-        await processQueuedResponses();
-        await responseMutex.runExclusive(() => applyResponse(response));
+        const isQueueProcessed = await processQueuedResponses();
+        // After a failure `response` stays queued, because it can depend on an older snooze.
+        await responseMutex.runExclusive(() =>
+            isQueueProcessed ? consumeResponse(response) : applyResponse(response),
+        );
     }
 
     return { processQueuedResponses, processResponse };

@@ -20,14 +20,25 @@ it.each([
     ['an undeclared size above 100 MB', { fileSize: null, actualSize: 100_000_001 }, 'fileTooLarge'],
     ['no content', { bytes: new Uint8Array() }, 'fileUnreadable'],
     ['an unsupported MIME type', { mimeType: 'video/mp4' }, 'unsupportedType'],
-    ['Latin-1 text', { mimeType: 'text/plain', bytes: Buffer.from('Köln', 'latin1') }, 'fileUnreadable'],
-    ['UTF-16 text', { mimeType: 'text/plain', bytes: Buffer.from('Milk', 'utf16le') }, 'fileUnreadable'],
+    ['Latin-1 text', { mimeType: 'text/plain', bytes: Buffer.from('Köln', 'latin1') }, 'unsupportedEncoding'],
+    ['UTF-16 text', { mimeType: 'text/plain', bytes: Buffer.from('Milk', 'utf16le') }, 'unsupportedEncoding'],
+    ['a UTF-16 BOM', { mimeType: 'text/plain', bytes: Buffer.from('\uFEFF東京', 'utf16le') }, 'unsupportedEncoding'],
     ['100,001 characters', { mimeType: 'text/plain', bytes: Buffer.alloc(100_001, 'a') }, 'textTooLong'],
     ['50 MB of text', { mimeType: 'text/plain', fileSize: 50_000_000 }, 'textTooLong'],
 ])('refuses a file with %s', async (_description, overrides, expectedCode) => {
     const { refusals } = await prepareFile(overrides);
 
     expect(refusals).toEqual([{ code: expectedCode, fileName: 'Report.pdf' }]);
+});
+
+it.each([
+    ['CRLF line endings', 'Köln\r\nBonn'],
+    ['CR line endings', 'Köln\rBonn'],
+    ['a UTF-8 BOM', '\uFEFFKöln\nBonn'],
+])('reads a text file with %s', async (_description, content) => {
+    const { entries } = await prepareFile({ mimeType: 'text/plain', bytes: Buffer.from(content) });
+
+    expect(entries).toMatchObject([{ text: 'Köln\nBonn' }]);
 });
 
 it('reads only the start of a 50 MB text file', async () => {

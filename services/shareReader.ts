@@ -3,11 +3,12 @@ import type { CaptureDraft, SharedFile, SharePayload } from '../utils/captureTyp
 import { detectFileType, FILE_HEADER_BYTE_COUNT, getFileExtension } from '../utils/fileTypes';
 import { getDefaultTitle } from '../utils/itemTitles';
 import { MAX_TEXT_FILE_SIZE_BYTES, type ParsedPart, parseShare, parseTextFile } from '../utils/shareParser';
+import { sanitizeText } from '../utils/text';
 import type { DeviceAdapters } from './interfaces/deviceAdapters';
 
 const DEFAULT_BASE_NAMES = { image: 'Image', pdf: 'Document' };
 
-/** Rejects when the file cannot be read or decoded. */
+/** Rejects when the file cannot be read. */
 async function inspectFile(adapters: DeviceAdapters, file: SharedFile): Promise<ParsedPart> {
     const { fileStorage } = adapters;
     const { uri: sourceUri, fileName } = file;
@@ -40,7 +41,7 @@ export async function readShare(adapters: DeviceAdapters, payload: SharePayload)
 
     const fileParts: ParsedPart[] = [];
     for (const file of files) {
-        const fileName = file.fileName?.trim() || null;
+        const fileName = sanitizeText(file.fileName ?? '').trim() || null;
         try {
             fileParts.push(await inspectFile(adapters, { ...file, fileName }));
         } catch {

@@ -48,6 +48,7 @@ export function createThumbnailService({ adapters, itemRepository, itemChanges, 
     /** Reads the stored file, because the source URI stops being readable when its capture ends. */
     function createItemThumbnail(itemId: string, filePath: string): Promise<void> {
         return decodeMutex.runExclusive(async () => {
+            if (!(await itemRepository.recordThumbnailAttempt(itemId))) return;
             const cacheUri = await generateThumbnail(fileStorage.getFileUri(filePath));
             if (cacheUri === null) return;
             try {
@@ -58,10 +59,22 @@ export function createThumbnailService({ adapters, itemRepository, itemChanges, 
         });
     }
 
+    /** Creates the thumbnails that a failure or the end of the process interrupted. */
+    async function createMissingThumbnails(): Promise<void> {
+        const items = await itemRepository.listMissingThumbnails();
+        for (const { id, filePath } of items) await createItemThumbnail(id, filePath);
+    }
+
     /** Runs `task` while no thumbnail is being written to the cache or copied from it. */
     function runBetweenDecodes(task: () => Promise<void>): Promise<void> {
         return decodeMutex.runExclusive(task);
     }
 
-    return { createPreviewThumbnail, deletePreviewThumbnail, createItemThumbnail, runBetweenDecodes };
+    return {
+        createPreviewThumbnail,
+        deletePreviewThumbnail,
+        createItemThumbnail,
+        createMissingThumbnails,
+        runBetweenDecodes,
+    };
 }

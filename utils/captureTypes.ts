@@ -47,6 +47,7 @@ export type CaptureErrorCode =
     | 'emptyContent'
     | 'textTooLong'
     | 'unsupportedType'
+    | 'unsupportedEncoding'
     | 'fileTooLarge'
     | 'fileUnreadable'
     | 'tooManyFiles'

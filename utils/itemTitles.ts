@@ -1,6 +1,6 @@
 import { MAX_TITLE_LENGTH } from './captureLimits';
 import type { Item } from './itemTypes';
-import { formatSingleLine, splitNonBlankLines } from './text';
+import { formatSingleLine, sanitizeText, splitNonBlankLines } from './text';
 
 type TitleSources = Partial<Pick<Item, 'sourceHost' | 'fileName' | 'text'>>;
 
@@ -11,7 +11,7 @@ const FILE_EXTENSION_PATTERN = /\.[a-z][a-z\d]{1,3}$/i;
 
 /** Returns '' for a blank `title`. */
 export function normalizeTitle(title: string): string {
-    return formatSingleLine(title, MAX_TITLE_LENGTH);
+    return formatSingleLine(sanitizeText(title), MAX_TITLE_LENGTH);
 }
 
 /** Returns the host, the file name without its extension, or the first line of the text. */

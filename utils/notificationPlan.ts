@@ -3,90 +3,81 @@ import { buildItemNotificationId, buildOverflowNotificationId, buildSummaryNotif
 
 export type NotifiableItem = Pick<Item, 'id' | 'title' | 'sourceHost' | 'remindAt' | 'notificationId'>;
 
+/** The unnotified items that share one `remindAt`. */
+export interface ReminderGroup {
+    remindAt: number;
+    itemCount: number;
+    /** Null unless every item of the group stores the same `notificationId`. */
+    notificationId: string | null;
+}
+
 export interface PlannedNotification {
     notificationId: string;
-    /** Null for a summary and for the overflow prompt. */
+    /** Null for a summary and for the overflow prompt, which cover a whole group. */
     itemId: string | null;
     title: string;
     body: string;
     /** Equals `remindAt` of every covered item, so it can be in the past. */
     fireAt: number;
-    coveredItems: NotifiableItem[];
+    /** The `notificationId` that the covered items currently store. */
+    storedId: string | null;
 }
 
-/** Items that share one `remindAt`. */
-type ItemGroup = [NotifiableItem, ...NotifiableItem[]];
+interface NotificationPlan {
+    /** The `remindAt` values whose items each get their own notification. */
+    individualTimes: number[];
+    groupNotifications: PlannedNotification[];
+}
 
-function planItemNotification(item: NotifiableItem): PlannedNotification {
+export function planItemNotification(item: NotifiableItem): PlannedNotification {
     return {
         notificationId: buildItemNotificationId(item.id, item.remindAt),
         itemId: item.id,
         title: item.title,
         body: item.sourceHost === null ? 'Time to check this' : `Time to check this · ${item.sourceHost}`,
         fireAt: item.remindAt,
-        coveredItems: [item],
+        storedId: item.notificationId,
     };
 }
 
-function planGroupNotification(group: ItemGroup): PlannedNotification {
-    if (group.length === 1) return planItemNotification(group[0]);
-    const fireAt = group[0].remindAt;
+function planSummary({ remindAt, itemCount, notificationId }: ReminderGroup): PlannedNotification {
     return {
-        notificationId: buildSummaryNotificationId(fireAt, group.length),
+        notificationId: buildSummaryNotificationId(remindAt, itemCount),
         itemId: null,
-        title: `${group.length} items are due`,
+        title: `${itemCount} items are due`,
         body: 'Time to check your inbox',
-        fireAt,
-        coveredItems: group,
+        fireAt: remindAt,
+        storedId: notificationId,
     };
 }
 
-function planOverflowPrompt(group: ItemGroup): PlannedNotification {
-    const fireAt = group[0].remindAt;
+function planOverflowPrompt({ remindAt, notificationId }: ReminderGroup): PlannedNotification {
     return {
-        notificationId: buildOverflowNotificationId(fireAt),
+        notificationId: buildOverflowNotificationId(remindAt),
         itemId: null,
         title: 'More items are due',
         body: 'Open Soonbox to keep your reminders coming',
-        fireAt,
-        coveredItems: group,
+        fireAt: remindAt,
+        storedId: notificationId,
     };
 }
 
-/** Returns the groups in ascending order of `remindAt`. */
-function groupByRemindAt(items: NotifiableItem[]): ItemGroup[] {
-    const groups = new Map<number, ItemGroup>();
-    for (const item of items) {
-        const group = groups.get(item.remindAt);
-        if (group) group.push(item);
-        else groups.set(item.remindAt, [item]);
-    }
-    return [...groups.values()].sort((first, second) => first[0].remindAt - second[0].remindAt);
-}
-
 /**
- * Returns at most `maxPendingCount` notifications, earliest first: one per item while they fit. Above the limit, items
- * that share an instant merge into a summary, farthest instant first. When even the instants exceed the limit, the
+ * Plans at most `maxPendingCount` notifications for `groups`, which ascend by `remindAt`: one per item while they fit.
+ * Above the limit, a group merges into a summary, farthest group first. When even the groups exceed the limit, the
  * last notification asks the user to open the app.
  */
-export function planNotifications(items: NotifiableItem[], maxPendingCount: number): PlannedNotification[] {
-    const groups = groupByRemindAt(items);
-    if (groups.length > maxPendingCount) {
-        const lastIndex = maxPendingCount - 1;
-        return groups
-            .slice(0, maxPendingCount)
-            .map((group, index) => (index === lastIndex ? planOverflowPrompt(group) : planGroupNotification(group)));
-    }
+export function planNotifications(groups: ReminderGroup[], maxPendingCount: number): NotificationPlan {
+    const plan: NotificationPlan = { individualTimes: [], groupNotifications: [] };
+    const overflowGroup = groups.length > maxPendingCount ? groups[maxPendingCount - 1] : undefined;
+    const coveredGroups = groups.slice(0, maxPendingCount);
+    let excessCount = coveredGroups.reduce((total, { itemCount }) => total + itemCount, 0) - maxPendingCount;
 
-    const plan: PlannedNotification[] = [];
-    let excessCount = items.length - maxPendingCount;
-    for (const group of groups.reverse()) {
-        if (excessCount > 0) {
-            plan.unshift(planGroupNotification(group));
-            excessCount -= group.length - 1;
-        } else {
-            plan.unshift(...group.map(planItemNotification));
-        }
+    for (const group of coveredGroups.reverse()) {
+        if (group === overflowGroup) plan.groupNotifications.unshift(planOverflowPrompt(group));
+        else if (excessCount > 0 && group.itemCount > 1) plan.groupNotifications.unshift(planSummary(group));
+        else plan.individualTimes.unshift(group.remindAt);
+        excessCount -= group.itemCount - 1;
     }
     return plan;
 }

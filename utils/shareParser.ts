@@ -1,7 +1,7 @@
 import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from './captureLimits';
 import type { CaptureDraft, CaptureEntry, CaptureRefusal, LinkEntry, SharePayload, TextEntry } from './captureTypes';
 import { getDefaultTitle, normalizeTitle } from './itemTitles';
-import { splitNonBlankLines } from './text';
+import { sanitizeText, splitNonBlankLines } from './text';
 import { containsHttpUrl, parseHttpUrl } from './urls';
 
 /** The outcome for the text or for one file of a payload. */
@@ -36,16 +36,27 @@ function parseText(id: string, text: string, fileName: string | null): TextEntry
     return { id, kind: 'text', text, defaultTitle: getDefaultTitle({ fileName, text }) };
 }
 
-/** Throws a TypeError when `bytes` is not valid UTF-8. */
+/** Returns null when `bytes` is not valid UTF-8. */
+function decodeUtf8(bytes: Uint8Array): string | null {
+    const decoder = new TextDecoder('utf-8', { fatal: true });
+    try {
+        return decoder.decode(bytes);
+    } catch {
+        return null;
+    }
+}
+
+/** Accepts only UTF-8, and converts CRLF and CR line endings to LF. */
 export function parseTextFile(id: string, bytes: Uint8Array, fileName: string | null): ParsedPart {
     if (bytes.length > MAX_TEXT_FILE_SIZE_BYTES) return { code: 'textTooLong', fileName };
-    const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    const text = decodeUtf8(bytes);
     // ASCII text encoded as UTF-16 is valid UTF-8 with a NUL after every character.
-    return text.includes('\0') ? { code: 'fileUnreadable', fileName } : parseText(id, text, fileName);
+    if (text === null || text.includes('\0')) return { code: 'unsupportedEncoding', fileName };
+    return parseText(id, text.replace(/\r\n?/g, '\n'), fileName);
 }
 
 function listParts(payload: SharePayload, fileParts: ParsedPart[], textId: string): ParsedPart[] {
-    const { text = '', title = '' } = payload;
+    const text = sanitizeText(payload.text ?? '');
     const lines = splitNonBlankLines(text);
     const [firstFilePart] = fileParts;
     if (firstFilePart && lines.length === 0) return fileParts;
@@ -54,7 +65,7 @@ function listParts(payload: SharePayload, fileParts: ParsedPart[], textId: strin
     if (fileTitle && firstFilePart && isEntry(firstFilePart)) return [{ ...firstFilePart, defaultTitle: fileTitle }];
 
     const textPart = parseText(textId, text, null);
-    const linkEntry = isEntry(textPart) ? parseLink(textId, lines, title) : null;
+    const linkEntry = isEntry(textPart) ? parseLink(textId, lines, payload.title ?? '') : null;
     return [linkEntry ?? textPart, ...fileParts];
 }
 

@@ -1,5 +1,14 @@
 const TRAILING_HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
 const LINE_BREAK_PATTERN = /[\n\r\u2028\u2029]/;
+const NUL_OR_SURROGATES_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\0\uD800-\uDFFF]/g;
+
+/**
+ * Replaces each NUL and each unpaired surrogate with U+FFFD. expo-sqlite on iOS stores a string only up to its first
+ * NUL, and UTF-8 has no encoding for an unpaired surrogate.
+ */
+export function sanitizeText(text: string): string {
+    return text.replace(NUL_OR_SURROGATES_PATTERN, (match) => (match.length === 2 ? match : '\uFFFD'));
+}
 
 /** Returns at most `maxLength` UTF-16 code units and never splits a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {

@@ -7,6 +7,10 @@ export const CAPTURE_ERROR_MESSAGES: Record<CaptureErrorCode, { title: string; d
         title: "This content type can't be saved",
         description: 'Soonbox keeps links, text, images and PDFs.',
     },
+    unsupportedEncoding: {
+        title: "This text file isn't in UTF-8",
+        description: 'Save it with UTF-8 encoding, or copy its text and paste it here.',
+    },
     fileTooLarge: { title: 'File too large (max 100 MB)', description: 'Try a smaller version, or a link to it.' },
     fileUnreadable: {
         title: "This file can't be read",

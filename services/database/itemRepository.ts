@@ -23,6 +23,10 @@ const ITEM_COLUMNS = [...CONTENT_COLUMNS, ...FILE_COLUMNS, ...STATE_COLUMNS];
 
 const LIST_ORDERS: Record<ListStatus, string> = { active: 'remindAt, id', completed: 'completedAt DESC, id' };
 
+/** The attempt limit ends the retries for an image that is undecodable, or whose decode ends the process. */
+const MISSING_THUMBNAIL_CONDITION = `
+    filePath IS NOT NULL AND thumbnailPath IS NULL AND kind = 'image' AND thumbnailAttemptCount < 3`;
+
 const SELECT_ITEM_SQL = `SELECT ${ITEM_COLUMNS.join(', ')} FROM items`;
 const SELECT_SUMMARY_SQL =
     'SELECT id, kind, title, subtitle, thumbnailPath, remindAt, expiresAt, completedAt FROM items';
@@ -108,6 +112,19 @@ export function createItemRepository({ database, writeMutex }: Connection) {
             const sql = 'UPDATE items SET title = ?, subtitle = ?, searchText = ? WHERE id = ?';
             const values = [title, buildSubtitle(renamedItem), buildSearchText(renamedItem), item.id];
             await writeMutex.runExclusive(() => database.runAsync(sql, values));
+        },
+
+        listMissingThumbnails(): Promise<{ id: string; filePath: string }[]> {
+            return database.getAllAsync(`SELECT id, filePath FROM items WHERE ${MISSING_THUMBNAIL_CONDITION}`, []);
+        },
+
+        /** Returns false when the item needs no further attempt. */
+        async recordThumbnailAttempt(itemId: string): Promise<boolean> {
+            const sql = `
+                UPDATE items SET thumbnailAttemptCount = thumbnailAttemptCount + 1
+                WHERE id = ? AND ${MISSING_THUMBNAIL_CONDITION}`;
+            const { changes } = await writeMutex.runExclusive(() => database.runAsync(sql, [itemId]));
+            return changes > 0;
         },
 
         /** Returns false when the item has been removed. */

@@ -17,6 +17,7 @@ const MIGRATION_SCRIPTS = [
         subtitle TEXT,
         sourceHost TEXT,
         thumbnailPath TEXT,
+        thumbnailAttemptCount INTEGER NOT NULL DEFAULT 0,
         filePath TEXT,
         fileName TEXT,
         mimeType TEXT,
@@ -27,10 +28,9 @@ const MIGRATION_SCRIPTS = [
         searchText TEXT NOT NULL,
         text TEXT
     );
-    CREATE INDEX itemsByRemindAt ON items (status, remindAt, id);
+    CREATE INDEX itemsByRemindAt ON items (status, remindAt, id, notifiedAt, notificationId);
     CREATE INDEX itemsByCompletedAt ON items (status, completedAt DESC, id);
     CREATE INDEX itemsByExpiresAt ON items (status, expiresAt);
-    CREATE INDEX itemsByNotifiedAt ON items (status, notifiedAt, remindAt);
     CREATE INDEX itemsByNotificationId ON items (notificationId, status) WHERE notificationId IS NOT NULL;
     CREATE INDEX itemsByNormalizedUrl ON items (normalizedUrl, status, remindAt) WHERE normalizedUrl IS NOT NULL;
     CREATE INDEX itemsByFilePath ON items (filePath, thumbnailPath) WHERE filePath IS NOT NULL;

@@ -1,56 +1,83 @@
-import type { NotifiableItem } from '../../utils/notificationPlan';
+import type { NotifiableItem, PlannedNotification, ReminderGroup } from '../../utils/notificationPlan';
 import type { Connection } from './connection';
 import { JSON_ARRAY_PARAMETER } from './sqlFragments';
 
 export type NotificationRepository = ReturnType<typeof createNotificationRepository>;
 
 const UNNOTIFIED_CONDITION = "status = 'active' AND notifiedAt IS NULL";
+const SELECT_UNNOTIFIED_SQL = `
+    SELECT id, title, sourceHost, remindAt, notificationId FROM items WHERE ${UNNOTIFIED_CONDITION}`;
 
 /** The queries on table items that notification reconciliation needs. */
 export function createNotificationRepository({ database, writeMutex }: Connection) {
     return {
-        /** Returns the items up to `startTime` and those at the first `instantCount` distinct times after it. */
-        listUnnotifiedItems(startTime: number, instantCount: number): Promise<NotifiableItem[]> {
+        listUnnotifiedItemsUntil(maxRemindAt: number): Promise<NotifiableItem[]> {
+            return database.getAllAsync(`${SELECT_UNNOTIFIED_SQL} AND remindAt <= ? ORDER BY remindAt`, [maxRemindAt]);
+        },
+
+        listUnnotifiedItemsAt(remindTimes: number[], maxItemCount: number): Promise<NotifiableItem[]> {
+            const sql = `${SELECT_UNNOTIFIED_SQL} AND remindAt IN ${JSON_ARRAY_PARAMETER} ORDER BY remindAt LIMIT ?`;
+            return database.getAllAsync(sql, [JSON.stringify(remindTimes), maxItemCount]);
+        },
+
+        /** Returns the earliest groups. Reads only an index. */
+        listReminderGroups(maxGroupCount: number): Promise<ReminderGroup[]> {
             return database.getAllAsync(
-                `WITH instants AS (
-                    SELECT DISTINCT remindAt FROM items
-                    WHERE ${UNNOTIFIED_CONDITION} AND remindAt > ? ORDER BY remindAt LIMIT ?
-                )
-                SELECT id, title, sourceHost, remindAt, notificationId FROM items
-                WHERE ${UNNOTIFIED_CONDITION} AND remindAt <= (SELECT COALESCE(MAX(remindAt), ?) FROM instants)
-                ORDER BY remindAt`,
-                [startTime, instantCount, startTime],
+                `SELECT remindAt, COUNT(*) AS itemCount,
+                    CASE WHEN COUNT(notificationId) = COUNT(*) AND MIN(notificationId) = MAX(notificationId)
+                        THEN MIN(notificationId) END AS notificationId
+                FROM items WHERE ${UNNOTIFIED_CONDITION} GROUP BY remindAt ORDER BY remindAt LIMIT ?`,
+                [maxGroupCount],
             );
         },
 
-        /** Returns the elements of `notificationIds` that cover no active item. */
-        async listUnreferencedIds(notificationIds: string[]): Promise<string[]> {
+        /** Returns the elements of `storedIds` that cover no active item. */
+        async listUnreferencedIds(storedIds: string[]): Promise<string[]> {
             const rows = await database.getAllAsync<{ value: string }>(
                 `SELECT value FROM json_each(?)
                 WHERE NOT EXISTS (SELECT 1 FROM items WHERE notificationId = value AND status = 'active')`,
-                [JSON.stringify(notificationIds)],
+                [JSON.stringify(storedIds)],
             );
             return rows.map(({ value }) => value);
         },
 
-        /** Skips an item that is no longer due at `remindAt`, because a snooze changed it during the pass. */
-        async assignNotificationId(itemIds: string[], notificationId: string, remindAt: number): Promise<void> {
-            const sql = `UPDATE items SET notificationId = ? WHERE remindAt = ? AND id IN ${JSON_ARRAY_PARAMETER}`;
-            const values = [notificationId, remindAt, JSON.stringify(itemIds)];
-            await writeMutex.runExclusive(() => database.runAsync(sql, values));
+        /** Skips an item that is no longer due at `fireAt`, because a snooze changed it during the pass. */
+        async assignNotificationId({ itemId, fireAt }: PlannedNotification, storedId: string): Promise<void> {
+            const sql = 'UPDATE items SET notificationId = ? WHERE notificationId IS NOT ? AND remindAt = ?';
+            await writeMutex.runExclusive(() =>
+                itemId === null
+                    ? database.runAsync(`${sql} AND ${UNNOTIFIED_CONDITION}`, [storedId, storedId, fireAt])
+                    : database.runAsync(`${sql} AND id = ?`, [storedId, storedId, fireAt, itemId]),
+            );
         },
 
         /** Skips an item that a snooze moved beyond `maxRemindAt` during the pass. */
         async markItemsNotified(itemIds: string[], notifiedAt: number, maxRemindAt: number): Promise<void> {
+            if (itemIds.length === 0) return;
             const sql = `UPDATE items SET notifiedAt = ? WHERE remindAt <= ? AND id IN ${JSON_ARRAY_PARAMETER}`;
             const values = [notifiedAt, maxRemindAt, JSON.stringify(itemIds)];
             await writeMutex.runExclusive(() => database.runAsync(sql, values));
         },
 
-        async clearNotificationIds(notificationIds: string[]): Promise<void> {
-            if (notificationIds.length === 0) return;
+        /**
+         * Marks an item after `minRemindAt` as unscheduled when the system has lost its request, or when it was
+         * notified before the clock was set back.
+         */
+        async resetLostReminders(minRemindAt: number, pendingStoredIds: string[]): Promise<void> {
+            const sql = `
+                UPDATE items SET notificationId = NULL, notifiedAt = NULL
+                WHERE status = 'active' AND remindAt > ? AND (
+                    notifiedAt IS NOT NULL
+                    OR (notificationId IS NOT NULL AND notificationId NOT IN ${JSON_ARRAY_PARAMETER})
+                )`;
+            const values = [minRemindAt, JSON.stringify(pendingStoredIds)];
+            await writeMutex.runExclusive(() => database.runAsync(sql, values));
+        },
+
+        async clearNotificationIds(storedIds: string[]): Promise<void> {
+            if (storedIds.length === 0) return;
             const sql = `UPDATE items SET notificationId = NULL WHERE notificationId IN ${JSON_ARRAY_PARAMETER}`;
-            await writeMutex.runExclusive(() => database.runAsync(sql, [JSON.stringify(notificationIds)]));
+            await writeMutex.runExclusive(() => database.runAsync(sql, [JSON.stringify(storedIds)]));
         },
     };
 }

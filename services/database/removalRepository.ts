@@ -9,16 +9,18 @@ export type ItemPaths = Pick<Item, 'filePath' | 'thumbnailPath'>;
 
 const MARK_EXPIRED_SQL = "UPDATE items SET status = 'expired'";
 
+function buildIdFilter(itemIds: string[] | 'all') {
+    if (itemIds === 'all') return { condition: 'TRUE', parameters: [] };
+    return { condition: `id IN ${JSON_ARRAY_PARAMETER}`, parameters: [JSON.stringify(itemIds)] };
+}
+
 /** The queries that remove items. Status 'expired' is a tombstone: the row is hidden until its files are deleted. */
 export function createRemovalRepository({ database, writeMutex }: Connection) {
     return {
-        async markItemsExpired(itemIds: string[]): Promise<void> {
-            const sql = `${MARK_EXPIRED_SQL} WHERE id IN ${JSON_ARRAY_PARAMETER}`;
-            await writeMutex.runExclusive(() => database.runAsync(sql, [JSON.stringify(itemIds)]));
-        },
-
-        async markAllItemsExpired(): Promise<void> {
-            await writeMutex.runExclusive(() => database.runAsync(MARK_EXPIRED_SQL, []));
+        async markItemsExpired(itemIds: string[] | 'all'): Promise<void> {
+            const { condition, parameters } = buildIdFilter(itemIds);
+            const sql = `${MARK_EXPIRED_SQL} WHERE ${condition}`;
+            await writeMutex.runExclusive(() => database.runAsync(sql, parameters));
         },
 
         /** Marks the items whose lifetime has ended, records the sweep, and returns the number of marked items. */
@@ -54,8 +56,10 @@ export function createRemovalRepository({ database, writeMutex }: Connection) {
             await writeMutex.runExclusive(() => database.runAsync(sql, [JSON.stringify(itemIds)]));
         },
 
-        listItemPaths(): Promise<ItemPaths[]> {
-            return database.getAllAsync('SELECT filePath, thumbnailPath FROM items WHERE filePath IS NOT NULL', []);
+        listItemPaths(itemIds: string[] | 'all'): Promise<ItemPaths[]> {
+            const { condition, parameters } = buildIdFilter(itemIds);
+            const sql = `SELECT filePath, thumbnailPath FROM items WHERE filePath IS NOT NULL AND ${condition}`;
+            return database.getAllAsync(sql, parameters);
         },
 
         /** secure_delete overwrites deleted rows in the database file, but not their older copies in the log. */
