@@ -32,14 +32,27 @@ const nodeProject = {
     transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
 };
 
-/** Screens, adapters and the phone entry point, on the native component tree of `platform`. */
+/**
+ * Screens, adapters and the phone entry point, on the native component tree of `platform`.
+ * A file named `*.android.test.tsx` or `*.ios.test.tsx` runs only for that platform.
+ */
 function createPlatformProject(platform) {
+    const otherPlatform = platform === 'ios' ? 'android' : 'ios';
     return {
         ...sharedConfig,
         displayName: platform,
         preset: `jest-expo/${platform}`,
         resolver: 'react-native-reanimated/jest/resolver',
         testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/services/adapters/**/*.test.ts', '<rootDir>/index.test.ts'],
+        testPathIgnorePatterns: ['/node_modules/', `\\.${otherPlatform}\\.test\\.tsx$`],
+        setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/viewLibraryMocks.ts'],
+        // expo-font imports expo-asset without declaring it, and npm nests that package inside expo.
+        modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
+        moduleNameMapper: {
+            '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+            '^react-native-gesture-handler/jest-utils$':
+                '<rootDir>/node_modules/react-native-gesture-handler/src/jestUtils',
+        },
     };
 }
 
