@@ -53,7 +53,11 @@ export function createUndoStore(operations: UndoOperations) {
             hiddenItemIds: new Set(),
 
             async completeItems(items) {
+                const earlierUndo = get().pendingUndo;
                 if (!(await operations.completeItems(getItemIds(items)))) return false;
+                const { pendingUndo } = get();
+                // A deletion that happened during the write is the user's latest action, so it keeps its Undo.
+                if (pendingUndo?.action === 'delete' && pendingUndo !== earlierUndo) return true;
                 void get().commitPendingAction();
                 set({ pendingUndo: { action: 'complete', items } });
                 return true;
@@ -62,8 +66,9 @@ export function createUndoStore(operations: UndoOperations) {
             deleteItems(items) {
                 const { pendingUndo, hiddenItemIds } = get();
                 const earlierItems = pendingUndo?.action === 'delete' ? pendingUndo.items : [];
+                const newItems = items.filter((item) => !hiddenItemIds.has(item.id));
                 set({
-                    pendingUndo: { action: 'delete', items: [...earlierItems, ...items] },
+                    pendingUndo: { action: 'delete', items: [...earlierItems, ...newItems] },
                     hiddenItemIds: new Set([...hiddenItemIds, ...getItemIds(items)]),
                 });
             },
