@@ -8,6 +8,8 @@ const { withNativeWind } = require('nativewind/metro');
 const { copyStaticFiles } = require('./copyStaticFiles');
 
 copyStaticFiles();
+// NativeWind starts the Tailwind CLI without --config, so the working directory selects tailwind.config.js.
+process.chdir(__dirname);
 
 const repositoryRoot = path.resolve(__dirname, '..');
 const config = getDefaultConfig(__dirname);
@@ -18,7 +20,6 @@ config.resolver.assetExts.push('wasm');
 
 module.exports = withNativeWind(config, {
     input: path.join(repositoryRoot, 'global.css'),
-    configPath: path.join(__dirname, 'tailwind.config.js'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
 });
