@@ -21,6 +21,12 @@ it('reads the title of a page from Safari', () => {
     expect(parseShare({ weburls: [{ url: PAGE_URL, meta: '{"title":"Mercury"}' }] }).title).toBe('Mercury');
 });
 
+it('reports the URL of a page from Safari instead of its base URI', () => {
+    const page = { url: 'https://example.com/', meta: JSON.stringify({ documentUrl: PAGE_URL }) };
+
+    expect(parseShare({ weburls: [page] }).text).toBe(PAGE_URL);
+});
+
 it('puts a URL on the line after the text', () => {
     expect(parseShare({ text: 'Mercury', weburls: [{ url: PAGE_URL, meta: '' }] }).text).toBe(`Mercury\n${PAGE_URL}`);
 });

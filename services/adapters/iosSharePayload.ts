@@ -9,11 +9,23 @@ interface IosSharedFile {
     fileSize?: number;
 }
 
+interface IosWebUrl {
+    /** For a page from Safari this is `document.baseURI`, which a `<base>` element changes. */
+    url: string;
+    /** A JSON object for a page from Safari, and '' for a plain URL. */
+    meta: string;
+}
+
 interface IosShare {
     text?: string;
     files?: IosSharedFile[];
-    /** `meta` is a JSON object for a page from Safari, and '' for a plain URL. */
-    weburls?: { url: string; meta: string }[];
+    weburls?: IosWebUrl[];
+}
+
+/** `preprocessorInjectJS` in app.json adds `documentUrl` to `meta`. */
+function parseWebUrl({ url, meta }: IosWebUrl): { url: string; title?: string } {
+    const { documentUrl, title }: { documentUrl?: string; title?: string } = meta === '' ? {} : JSON.parse(meta);
+    return { url: documentUrl ?? url, title };
 }
 
 function convertFile({ path, fileName, mimeType, fileSize }: IosSharedFile): SharedFile {
@@ -30,9 +42,9 @@ function convertFile({ path, fileName, mimeType, fileSize }: IosSharedFile): Sha
 /** `json` is the `onChange` value of expo-share-intent on iOS. URLs become lines of `text`, as Android sends them. */
 export function parseIosShare(json: string): SharePayload {
     const { text = '', files, weburls = [] }: IosShare = JSON.parse(json);
-    const page = weburls.find(({ meta }) => meta !== '');
-    const { title }: { title?: string } = page ? JSON.parse(page.meta) : {};
-    const urls = new Set(weburls.map(({ url }) => url).filter((url) => !text.includes(url)));
+    const pages = weburls.map(parseWebUrl);
+    const title = pages.find((page) => page.title)?.title;
+    const urls = new Set(pages.map(({ url }) => url).filter((url) => !text.includes(url)));
     const lines = [text, ...urls].filter((line) => line !== '');
     return { text: lines.join('\n') || undefined, title, files: files?.map(convertFile) };
 }

@@ -1,6 +1,7 @@
 import plist from '@expo/plist';
 import { IOSConfig } from 'expo/config-plugins';
 import { readFileSync } from 'node:fs';
+import { runInNewContext } from 'node:vm';
 import { PNG } from 'pngjs';
 import { setUpNativeProject } from './expoCommands';
 
@@ -82,6 +83,16 @@ describe('app', () => {
 
         expect({ width, height, alpha }).toEqual({ width: 1024, height: 1024, alpha: false });
     });
+});
+
+it('passes the URL of a Safari page that has a <base> element to the share extension', () => {
+    const script = readFileSync(resolvePath('ShareExtension/ShareExtensionPreprocessor.js'), 'utf8');
+    const document = { URL: 'https://example.com/post', baseURI: 'https://example.com/', querySelectorAll: () => [] };
+    const completionFunction = jest.fn();
+
+    runInNewContext(`${script} ExtensionPreprocessingJS`, { document }).run({ completionFunction });
+
+    expect(JSON.parse(completionFunction.mock.lastCall[0].meta).documentUrl).toBe('https://example.com/post');
 });
 
 describe('share extension activation rule', () => {
