@@ -1,4 +1,4 @@
-import { IS_ANDROID, nativeModules } from '../../test/nativeMocks';
+import { describeOnPlatform, IS_ANDROID, nativeModules, writePipe } from '../../test/nativeMocks';
 import { expoFilePicker } from './expoFilePicker';
 
 const { launchImageLibraryAsync } = nativeModules.ExponentImagePicker;
@@ -62,5 +62,16 @@ describe('pickPdfs', () => {
 
     it('returns no files when the user cancels', async () => {
         expect(await expoFilePicker.pickPdfs()).toEqual([]);
+    });
+
+    describeOnPlatform('android', () => {
+        it('returns a cached copy of a cloud document', async () => {
+            const asset = { uri: writePipe('content://com.example.cloud/document/1'), name: 'Lease.pdf' };
+            getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [asset] });
+
+            const [{ uri }] = await expoFilePicker.pickPdfs();
+
+            expect(uri).toContain('/cache/ContentCopies/');
+        });
     });
 });

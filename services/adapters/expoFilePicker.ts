@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import type { FilePicker } from '../interfaces/sharing';
+import { cacheContentFiles } from './androidContentFiles';
 
 /** Both system pickers run outside the app's process and need no permission. */
 export const expoFilePicker: FilePicker = {
@@ -24,14 +25,15 @@ export const expoFilePicker: FilePicker = {
         const { assets } = await getDocumentAsync({
             type: 'application/pdf',
             multiple: true,
-            // Android would copy on the main thread, before the size check. Its content URIs are readable in place.
+            // On Android the library would copy on the main thread, and before the size check.
             copyToCacheDirectory: Platform.OS === 'ios',
         });
-        return (assets ?? []).map((asset) => ({
+        const files = (assets ?? []).map((asset) => ({
             uri: asset.uri,
             fileName: asset.name,
             mimeType: asset.mimeType ?? null,
             fileSize: asset.size ?? null,
         }));
+        return cacheContentFiles(files);
     },
 };

@@ -2,14 +2,17 @@ import {
     deliverNewIntent,
     describeOnPlatform,
     flushPromises,
+    nativeModules,
     openAppLink,
     sendShare,
     setAppState,
     shareIntent,
+    writePipe,
 } from '../../test/nativeMocks';
 import type { IncomingShare } from '../interfaces/sharing';
 import { createExpoShareReceiver } from './expoShareReceiver';
 
+const DOCUMENT_URI = 'content://com.example.cloud/document/1';
 const TEXT_SHARE = { payload: { text: 'Buy milk' }, isProvisional: false };
 const PROVISIONAL_SHARE = { payload: {}, isProvisional: true };
 
@@ -102,13 +105,42 @@ describeOnPlatform('android', () => {
         expect(await collectShares()).toEqual([PROVISIONAL_SHARE]);
     });
 
-    it('follows the error of a failed copy with the file', async () => {
-        sendShare({ files: [{ contentUri: 'content://media/1', filePath: null }] });
+    it('reports an intent that the library cannot read as a provisional empty payload', async () => {
+        jest.spyOn(console, 'error').mockImplementation(() => {});
+        jest.spyOn(nativeModules.ExpoShareIntentModule, 'getShareIntent').mockRejectedValue(new Error('Bad parcel'));
+
+        expect(await collectShares()).toEqual([PROVISIONAL_SHARE]);
+    });
+
+    it.each([
+        ['a cloud document, which the library does not copy', '/document/1'],
+        ['a file that the library failed to copy', null],
+    ])('reports only a cached copy of %s', async (_description, filePath) => {
+        sendShare({ files: [{ contentUri: writePipe(DOCUMENT_URI), filePath }] });
 
         expect(await collectShares()).toMatchObject([
-            PROVISIONAL_SHARE,
-            { payload: { files: [{ uri: 'content://media/1' }] }, isProvisional: false },
+            { payload: { files: [{ uri: expect.stringContaining('/cache/ContentCopies/') }] }, isProvisional: false },
         ]);
+    });
+
+    it('has a pending share while it copies a document', async () => {
+        const shareReceiver = createExpoShareReceiver();
+        await collectShares(shareReceiver);
+
+        deliverNewIntent({ files: [{ contentUri: writePipe(DOCUMENT_URI), filePath: null }] });
+
+        expect(shareReceiver.hasPendingShare()).toBe(true);
+    });
+
+    it('reports nothing to a listener that unsubscribed during the copy', async () => {
+        const listener = jest.fn();
+        const unsubscribe = createExpoShareReceiver().subscribeToShares(listener);
+        deliverNewIntent({ files: [{ contentUri: writePipe(DOCUMENT_URI), filePath: null }] });
+
+        unsubscribe();
+        await flushPromises();
+
+        expect(listener).not.toHaveBeenCalled();
     });
 
     it('reports nothing to the root of the previous capture activity', async () => {

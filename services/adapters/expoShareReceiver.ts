@@ -3,13 +3,17 @@ import { getShareExtensionKey, ShareIntentModule } from 'expo-share-intent';
 import { Platform } from 'react-native';
 import type { SharePayload } from '../../utils/captureTypes';
 import type { Unsubscribe } from '../../utils/eventEmitter';
-import type { ShareReceiver } from '../interfaces/sharing';
+import type { IncomingShare, ShareReceiver } from '../interfaces/sharing';
+import { cacheContentFiles } from './androidContentFiles';
 import { parseAndroidShare, type AndroidShare } from './androidSharePayload';
 import { logError } from './errorLog';
 import { parseIosShare } from './iosSharePayload';
 
 /** The link that the iOS share extension opens. With another fragment, the library reports the link itself as text. */
 const SHARE_LINK = /^[^:]+:\/\/dataUrl=.+#(file|media|text|weburl)$/;
+
+/** Android's `onError` value for a failed copy, in the library's spelling. An `onChange` event always follows it. */
+const COPY_ERROR_PREFIX = 'cannot retreive absoluteFilePath';
 
 function getNativeModule() {
     if (!ShareIntentModule) throw new Error('Native module ExpoShareIntentModule is not linked');
@@ -53,28 +57,51 @@ export function createExpoShareReceiver(): ShareReceiver {
     let runningReadCount = 0;
     let unsubscribeLatest: Unsubscribe | undefined;
 
-    function readStoredShare(): void {
-        runningReadCount += 1;
-        consumeStoredShare()
-            .finally(() => {
-                runningReadCount -= 1;
-            })
-            .catch(logError);
-    }
-
     return {
         subscribeToShares(listener) {
             // The root of a finished capture activity can stay mounted after the next activity has started.
             unsubscribeLatest?.();
+            let isSubscribed = true;
+
+            function reportShare(share: IncomingShare): void {
+                if (isSubscribed) listener(share);
+            }
+
+            /** Without a share to show, the capture activity would stay invisible and block the sending app. */
+            function reportFailure(): void {
+                reportShare({ payload: {}, isProvisional: true });
+            }
+
+            async function trackRead(read: Promise<void>): Promise<void> {
+                runningReadCount += 1;
+                try {
+                    await read;
+                } catch (error) {
+                    logError(error);
+                    reportFailure();
+                } finally {
+                    runningReadCount -= 1;
+                }
+            }
+
+            async function readPayload(value: string | AndroidShare): Promise<void> {
+                const payload = parseShare(value);
+                if (payload.files) payload.files = await cacheContentFiles(payload.files);
+                reportShare({ payload, isProvisional: false });
+            }
+
             const subscriptions = [
-                getNativeModule().addListener('onChange', ({ value }) => {
-                    listener({ payload: parseShare(value), isProvisional: false });
+                getNativeModule().addListener('onChange', ({ value }) => void trackRead(readPayload(value))),
+                getNativeModule().addListener('onError', ({ value }) => {
+                    if (!value.startsWith(COPY_ERROR_PREFIX)) reportFailure();
                 }),
-                getNativeModule().addListener('onError', () => listener({ payload: {}, isProvisional: true })),
-                Linking.addEventListener('url', readStoredShare),
+                Linking.addEventListener('url', () => void trackRead(consumeStoredShare())),
             ];
-            unsubscribeLatest = () => subscriptions.forEach((subscription) => subscription.remove());
-            readStoredShare();
+            unsubscribeLatest = () => {
+                isSubscribed = false;
+                subscriptions.forEach((subscription) => subscription.remove());
+            };
+            void trackRead(consumeStoredShare());
             return unsubscribeLatest;
         },
         // Android resets its flag before it copies the files, so a running read also counts.

@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 import { getApplicationId } from './applicationId';
 import { deleteIfExists, listEntries } from './storageDirectories';
 
+export const CONTENT_COPY_DIRECTORY_NAME = 'ContentCopies';
+
 /** The cache directories in which expo-share-intent (Android), the pickers and the image manipulator leave files. */
 const LIBRARY_DIRECTORY_NAMES = ['expo-share-intent', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
@@ -11,8 +13,8 @@ const SHARED_COPY_NAME = /^[\dA-F-]{36}\./;
 const VIDEO_THUMBNAIL_NAME = /^[\dA-Za-z+]{50,}=?\.jpg$/;
 export const SCREENSHOT_NAME = /^screenshot_[\dA-F-]{36}\.png$/;
 
-function listLibraryDirectories(): Directory[] {
-    return LIBRARY_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
+function listCacheDirectories(): Directory[] {
+    return [CONTENT_COPY_DIRECTORY_NAME, ...LIBRARY_DIRECTORY_NAMES].map((name) => new Directory(Paths.cache, name));
 }
 
 function listAppGroupDirectories(): Directory[] {
@@ -39,9 +41,9 @@ function deleteIntermediateFiles(): void {
     deleteIfExists(new Directory(Paths.document.parentDirectory, 'tmp', `${getApplicationId()}-Inbox`));
 }
 
-/** True when `uri` is a temporary copy that one of the libraries made for the app. */
+/** True when `uri` is a temporary copy that the app owns. */
 export function isCachedSource(uri: string): boolean {
-    const directories = [...listLibraryDirectories(), ...listAppGroupDirectories()];
+    const directories = [...listCacheDirectories(), ...listAppGroupDirectories()];
     return directories.some((directory) => normalizeUri(uri).startsWith(normalizeUri(directory.uri)));
 }
 
@@ -52,7 +54,7 @@ export async function deleteCachedSource(sourceUri: string): Promise<void> {
 }
 
 export function clearSourceCache(): void {
-    listLibraryDirectories().forEach(deleteIfExists);
+    listCacheDirectories().forEach(deleteIfExists);
     deleteAppGroupFiles(SHARED_COPY_NAME);
     deleteIntermediateFiles();
 }

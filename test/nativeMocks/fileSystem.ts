@@ -10,6 +10,8 @@ export const APP_GROUP_PATH = '/var/mobile/Containers/Shared/AppGroup/GROUP';
 export const fileSystem = createMockState(() => ({
     /** Keyed by absolute path or content URI. */
     files: new Map<string, string>(),
+    /** The content URIs whose provider serves a pipe, which can be copied but has no position or size. */
+    pipeUris: new Set<string>(),
     directories: new Set([DOCUMENT_PATH, CACHE_PATH, APP_GROUP_PATH]),
     availableBytes: 1_000_000_000,
     openHandleCount: 0,
@@ -34,6 +36,11 @@ export function writeFile(path: string, content = 'content'): string {
     if (path.startsWith('/')) createDirectories(posix.dirname(path));
     fileSystem.files.set(path, content);
     return convertToUri(path);
+}
+
+export function writePipe(contentUri: string, content?: string): string {
+    fileSystem.pipeUris.add(contentUri);
+    return writeFile(contentUri, content);
 }
 
 export function readFile(uri: string): string {
@@ -66,7 +73,10 @@ class FileSystemFile {
         const content = readFile(this.uri);
         fileSystem.openHandleCount += 1;
         return {
-            readBytes: async (byteCount: number) => Uint8Array.from(Buffer.from(content).subarray(0, byteCount)),
+            readBytes: async (byteCount: number) => {
+                if (fileSystem.pipeUris.has(this.uri)) throw new Error('Illegal seek');
+                return Uint8Array.from(Buffer.from(content).subarray(0, byteCount));
+            },
             close: () => (fileSystem.openHandleCount -= 1),
         };
     }

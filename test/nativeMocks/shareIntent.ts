@@ -47,7 +47,9 @@ export function deliverNewIntent(share: NativeShare): void {
         androidModule.emit('onError', { value: 'No content found for sharing' });
         return;
     }
-    if (share.files?.some((file) => file.filePath === null)) androidModule.emit('onError', { value: 'Copy failed' });
+    for (const { contentUri } of share.files?.filter((file) => file.filePath === null) ?? []) {
+        androidModule.emit('onError', { value: `cannot retreive absoluteFilePath for ${contentUri}: no access` });
+    }
     androidModule.emit('onChange', { value: { text: null, files: null, meta: { title: null }, ...share } });
 }
 
