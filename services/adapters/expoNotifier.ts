@@ -4,7 +4,7 @@ import { parseItemNotificationId } from '../../utils/notificationIds';
 import type { Clock } from '../interfaces/deviceAdapters';
 import type { Notifier, ScheduledNotification } from '../interfaces/notifier';
 import { createNotificationLink, parseLinkedItemId } from './notificationLinks';
-import { getExactAlarmStatus, getPermissionStatus } from './notificationPermissions';
+import { getExactAlarmStatus, getPermissionStatus, requestExactAlarmPermission } from './notificationPermissions';
 import { createResponseSource } from './notificationResponses';
 import {
     CATEGORY_ID,
@@ -82,8 +82,6 @@ export function createExpoNotifier(clock: Clock): Notifier {
         },
         dismissNotification: Notifications.dismissNotificationAsync,
         getExactAlarmStatus,
-        async requestExactAlarmPermission() {
-            await Notifications.requestExactAlarmPermissionsAsync();
-        },
+        requestExactAlarmPermission,
     };
 }

@@ -50,6 +50,18 @@ describeOnPlatform('android', () => {
 
         expect(await notifier.getExactAlarmStatus()).toBe('granted');
     });
+
+    it('keeps the capture activity alive while the system screen for exact alarms is open', () => {
+        void createDeviceAdapters().notifier.requestExactAlarmPermission();
+
+        expect(nativeModules.CaptureActivity.setSaveInProgress).toHaveBeenLastCalledWith(true);
+    });
+
+    it('releases the capture activity on return from the system screen for exact alarms', async () => {
+        await createDeviceAdapters().notifier.requestExactAlarmPermission();
+
+        expect(nativeModules.CaptureActivity.setSaveInProgress).toHaveBeenLastCalledWith(false);
+    });
 });
 
 describeOnPlatform('ios', () => {

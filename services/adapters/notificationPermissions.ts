@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { ExactAlarmStatus, PermissionStatus } from '../interfaces/notifier';
+import { getCaptureActivity } from './androidCaptureActivity';
 import { CHANNEL_ID } from './notificationSetup';
 
 async function isChannelBlocked(): Promise<boolean> {
@@ -20,4 +21,18 @@ export async function getExactAlarmStatus(): Promise<ExactAlarmStatus> {
     if (Platform.OS !== 'android') return 'notRequired';
     const { granted } = await Notifications.getExactAlarmPermissionsAsync();
     return granted ? 'granted' : 'denied';
+}
+
+/**
+ * The library resolves when one of the app's activities resumes. The system screen stops the capture activity,
+ * which must not finish: the alarm of the first item would then stay inexact until the app is opened.
+ */
+export async function requestExactAlarmPermission(): Promise<void> {
+    const captureActivity = getCaptureActivity();
+    captureActivity?.setSaveInProgress(true);
+    try {
+        await Notifications.requestExactAlarmPermissionsAsync();
+    } finally {
+        captureActivity?.setSaveInProgress(false);
+    }
 }

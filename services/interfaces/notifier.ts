@@ -44,7 +44,7 @@ export interface Notifier {
     listPresentedNotificationIds(): Promise<string[]>;
     dismissNotification(notificationId: string): Promise<void>;
     getExactAlarmStatus(): Promise<ExactAlarmStatus>;
-    /** Opens the system screen that grants exact alarms. */
+    /** Opens the system screen that grants exact alarms, and resolves when the user returns. */
     requestExactAlarmPermission(): Promise<void>;
     /** Reports responses while JavaScript runs. One action can be reported more than once. */
     subscribeToResponses(listener: (response: NotificationResponse) => void): Unsubscribe;

@@ -18,7 +18,10 @@ export interface ShareReceiver {
 export interface CaptureActivity {
     /** Closes the activity and returns to the sending app. */
     finishActivity(): void;
-    /** While true, the activity stays alive when it is stopped, which keeps the URI grants of the share. */
+    /**
+     * While true, the activity stays alive when it is stopped. That keeps the URI grants of the share, and lets
+     * the first save continue after the system screen for exact alarms.
+     */
     setSaveInProgress(isSaveInProgress: boolean): void;
 }
 
