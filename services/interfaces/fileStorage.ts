@@ -11,12 +11,15 @@ export interface FileStorage {
     readSourceBytes(sourceUri: string, maxByteCount: number): Promise<Uint8Array>;
     /** Deletes `sourceUri` if it is a cached copy that the app owns. Any other URI is a no-op. */
     deleteCachedSource(sourceUri: string): Promise<void>;
-    /** Deletes every cached copy left by incoming shares, file pickers, thumbnails and outgoing shares. */
+    /**
+     * Deletes the cached copies left by incoming shares, file pickers, thumbnails and outgoing shares. Keeps this
+     * runtime's latest outgoing copy, which its receiver may not have opened yet; `deleteFile` deletes that one.
+     */
     clearCaches(): Promise<void>;
     /** May leave a partial file at `path` when it rejects. */
     copyFile(sourceUri: string, path: string): Promise<void>;
     renameFile(oldPath: string, newPath: string): Promise<void>;
-    /** A missing `path` is a no-op. */
+    /** Also deletes the file's outgoing copy. A missing `path` is a no-op. */
     deleteFile(path: string): Promise<void>;
     /** Returns null when `path` does not exist. */
     getFileSize(path: string): Promise<number | null>;

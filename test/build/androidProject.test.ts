@@ -127,6 +127,10 @@ describe('capture activity', () => {
         expect(getActivity(CAPTURE_ACTIVITY).$).not.toHaveProperty(name);
     });
 
+    it('has no share_into_scheme, with which expo-sharing would rewrite each share intent as a link', async () => {
+        expect(await readString('share_into_scheme')).toBeUndefined();
+    });
+
     it('handles the same configuration changes as the main activity', () => {
         expect(getActivity(CAPTURE_ACTIVITY).$['android:configChanges']).toBe(
             getActivity(MAIN_ACTIVITY).$['android:configChanges'],
