@@ -3,11 +3,13 @@ const LINE_BREAK_PATTERN = /[\n\r\u2028\u2029]/;
 const NUL_OR_SURROGATES_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\0\uD800-\uDFFF]/g;
 
 /**
- * Replaces each NUL and each unpaired surrogate with U+FFFD. expo-sqlite on iOS stores a string only up to its first
- * NUL, and UTF-8 has no encoding for an unpaired surrogate.
+ * Drops a leading byte order mark, and replaces each NUL and each unpaired surrogate with U+FFFD. expo-sqlite on iOS
+ * stores a string only up to its first NUL, and UTF-8 has no encoding for an unpaired surrogate.
  */
 export function sanitizeText(text: string): string {
-    return text.replace(NUL_OR_SURROGATES_PATTERN, (match) => (match.length === 2 ? match : '\uFFFD'));
+    return text
+        .replace(/^\uFEFF+/, '')
+        .replace(NUL_OR_SURROGATES_PATTERN, (match) => (match.length === 2 ? match : '\uFFFD'));
 }
 
 /** Returns at most `maxLength` UTF-16 code units and never splits a surrogate pair. */

@@ -20,6 +20,10 @@ interface TestContextOptions extends LaunchOptions {
     platform?: DevicePlatform;
     /** An ISO 8601 time. The default is a Wednesday. */
     currentTime?: string;
+    /** Overrides the limit of `platform`. */
+    maxPendingCount?: number;
+    /** The content of an existing database file. */
+    databaseBytes?: Uint8Array;
 }
 
 interface SaveOptions {
@@ -135,7 +139,11 @@ function createDeviceHelpers(device: FakeDevice, databaseFile: DatabaseFile, ser
     };
 }
 
-async function launchApp(device: FakeDevice, databaseFile: DatabaseFile, options: LaunchOptions): Promise<TestContext> {
+export async function launchApp(
+    device: FakeDevice,
+    databaseFile: DatabaseFile,
+    options: LaunchOptions,
+): Promise<TestContext> {
     const services = await createServices(device);
     if (!options.skipMaintenance) await services.maintenanceService.runMaintenance('launch');
     await services.waitUntilIdle();
@@ -157,8 +165,9 @@ async function launchApp(device: FakeDevice, databaseFile: DatabaseFile, options
 /** Starts a fresh install with a frozen clock. */
 export function createTestContext(options: TestContextOptions = {}): Promise<TestContext> {
     const { platform = 'ios', currentTime = '2027-01-13T10:00:00Z' } = options;
-    const databaseFile = createDatabaseFile();
+    const databaseFile = createDatabaseFile(options.databaseBytes);
     const { openDatabase } = databaseFile;
     const device = createFakeDevice({ platform, currentTime: Date.parse(currentTime), openDatabase });
+    device.notifier.maxPendingCount = options.maxPendingCount ?? device.notifier.maxPendingCount;
     return launchApp(device, databaseFile, options);
 }

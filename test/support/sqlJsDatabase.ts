@@ -23,6 +23,8 @@ function loadSqlJs(): Promise<SqlJsStatic> {
 }
 
 function adaptDatabase(sqlJsDatabase: SqlJsDatabase, closeConnection: () => void): Database {
+    let isInTransaction = false;
+
     async function getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]> {
         const statement = sqlJsDatabase.prepare(sql, parameters);
         try {
@@ -49,15 +51,21 @@ function adaptDatabase(sqlJsDatabase: SqlJsDatabase, closeConnection: () => void
         },
         async withTransactionAsync(task) {
             sqlJsDatabase.exec('BEGIN');
+            isInTransaction = true;
             try {
                 await task();
                 sqlJsDatabase.exec('COMMIT');
             } catch (error) {
                 sqlJsDatabase.exec('ROLLBACK');
                 throw error;
+            } finally {
+                isInTransaction = false;
             }
         },
-        closeAsync: async () => closeConnection(),
+        async closeAsync() {
+            if (isInTransaction) sqlJsDatabase.exec('ROLLBACK');
+            closeConnection();
+        },
     };
 }
 

@@ -1,0 +1,66 @@
+import type { ScheduledNotification } from '../../../services/interfaces/notifier';
+import type { Item } from '../../../utils/itemTypes';
+import type { TestContext } from '../../support/createTestContext';
+
+export type Reminder = Pick<Item, 'id' | 'remindAt'>;
+
+/** Repeats the identifier format instead of importing it, so that the checks are independent of the planner. */
+function formatOwnNotificationId({ id, remindAt }: Reminder): string {
+    return `item:${id}:${remindAt}`;
+}
+
+/** Returns the reminders for which `notifications` has no own notification, no summary and no earlier prompt. */
+export function findUncoveredReminders(reminders: Reminder[], notifications: ScheduledNotification[]): Reminder[] {
+    const ids = new Set(notifications.map(({ notificationId }) => notificationId));
+    const listTimes = (type: string) =>
+        [...ids].filter((id) => id.startsWith(type)).map((id) => Number(id.split(':')[1]));
+    const summaryTimes = listTimes('summary');
+    const promptTime = Math.min(...listTimes('overflow'));
+    return reminders.filter(
+        (reminder) =>
+            !ids.has(formatOwnNotificationId(reminder)) &&
+            !summaryTimes.includes(reminder.remindAt) &&
+            reminder.remindAt < promptTime,
+    );
+}
+
+function isJustified(request: ScheduledNotification, reminders: Reminder[], context: TestContext): boolean {
+    const { notificationId, itemId } = request;
+    if (itemId !== null) {
+        return reminders.some(
+            (reminder) => reminder.id === itemId && formatOwnNotificationId(reminder) === notificationId,
+        );
+    }
+    if (reminders.length <= context.notifier.maxPendingCount) return false;
+    const [type, time, count] = notificationId.split(':');
+    const itemCount = reminders.filter(({ remindAt }) => remindAt === Number(time)).length;
+    // An overdue summary omits the items that were already notified.
+    const isFutureSummary = type === 'summary' && Number(time) > context.clock.getCurrentTime();
+    return isFutureSummary ? itemCount === Number(count) : itemCount > 0;
+}
+
+/** The pending notifications fit the limit, cover every future reminder and announce nothing else. */
+export async function expectNotificationsToMatch(context: TestContext, activeReminders: Reminder[]): Promise<void> {
+    const { clock, notifier } = context;
+    const requests = await notifier.listScheduledNotifications();
+    const futureReminders = activeReminders.filter(({ remindAt }) => remindAt > clock.getCurrentTime());
+
+    expect({
+        excessRequests: requests.slice(notifier.maxPendingCount),
+        uncoveredReminders: findUncoveredReminders(futureReminders, requests),
+        outdatedRequests: requests.filter((request) => !isJustified(request, activeReminders, context)),
+    }).toEqual({ excessRequests: [], uncoveredReminders: [], outdatedRequests: [] });
+}
+
+/** No file lacks a row, no row lacks its complete file, and no copy remains in a cache. */
+export async function expectFilesToMatchRows({ database, fileStorage, listStoredPaths }: TestContext): Promise<void> {
+    const sql = 'SELECT filePath, thumbnailPath, fileSize FROM items WHERE filePath IS NOT NULL';
+    const rows = await database.getAllAsync<Item & { filePath: string }>(sql, []);
+    const referencedPaths = rows.flatMap(({ filePath, thumbnailPath }) => [filePath, thumbnailPath ?? []].flat());
+
+    expect({
+        paths: (await listStoredPaths()).sort(),
+        fileSizes: await Promise.all(rows.map(({ filePath }) => fileStorage.getFileSize(filePath))),
+        cachedSources: fileStorage.listCachedSources(),
+    }).toEqual({ paths: referencedPaths.sort(), fileSizes: rows.map(({ fileSize }) => fileSize), cachedSources: [] });
+}
