@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useAppContext } from '../../hooks/useAppContext';
@@ -5,6 +6,8 @@ import type { CaptureForm } from '../../hooks/useCaptureForm';
 import type { SharedFile, SharePayload } from '../../utils/captureTypes';
 import { KIND_APPEARANCES } from '../itemList/kindAppearances';
 import { LabelButton } from '../ui/LabelButton';
+import { Overlay } from '../ui/Overlay';
+import { ProgressCover } from '../ui/ProgressCover';
 
 const BUTTON_PROPS = { variant: 'secondary', shape: 'pill', className: 'grow' } as const;
 
@@ -17,12 +20,15 @@ interface ContentSourceButtonsProps {
 export function ContentSourceButtons({ form, onPayloadPicked }: ContentSourceButtonsProps) {
     const { adapters, runUserAction } = useAppContext();
     const { filePicker } = adapters;
+    const [isPicking, setIsPicking] = useState(false);
 
-    function openPicker(failureTitle: string, pickFiles: () => Promise<SharedFile[]>) {
-        void runUserAction(failureTitle, async () => {
+    async function openPicker(failureTitle: string, pickFiles: () => Promise<SharedFile[]>) {
+        setIsPicking(true);
+        await runUserAction(failureTitle, async () => {
             const files = await pickFiles();
             if (files.length > 0) onPayloadPicked({ files, text: form.typedText ?? undefined });
         });
+        setIsPicking(false);
     }
 
     return (
@@ -47,6 +53,12 @@ export function ContentSourceButtons({ form, onPayloadPicked }: ContentSourceBut
                 icon={KIND_APPEARANCES.pdf.icon}
                 onPress={() => openPicker("Couldn't open your files", () => filePicker.pickPdfs())}
             />
+            {/* A picker can take seconds to copy its files after it has closed. */}
+            {isPicking && (
+                <Overlay>
+                    <ProgressCover title="Getting ready" />
+                </Overlay>
+            )}
         </View>
     );
 }

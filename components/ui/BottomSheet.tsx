@@ -93,7 +93,7 @@ export function BottomSheet({
                             </View>
                         </View>
                     </GestureDetector>
-                    <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+                    <ScrollView className="grow-0" keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
                         <View className="gap-3 px-screenMargin" style={{ paddingBottom: barBottom }}>
                             {children}
                         </View>

@@ -61,7 +61,7 @@ export function DialogBox({
                     onAccessibilityEscape={onCancel}
                     className="w-full max-w-96 shrink self-center overflow-hidden rounded-dialog border border-outline bg-surface"
                 >
-                    <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+                    <ScrollView className="grow-0" keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
                         <View className="gap-4 p-5">
                             <IconTile icon={icon} color={isDestructive ? 'danger' : 'accentText'} />
                             <View className="gap-2">

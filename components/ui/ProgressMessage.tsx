@@ -10,7 +10,7 @@ interface ProgressMessageProps {
 
 export function ProgressMessage({ title, detail }: ProgressMessageProps) {
     return (
-        <View className="grow items-center justify-center py-10">
+        <View className="items-center py-10">
             <ActivityIndicator size="large" color={colors.accentText} aria-label={title} />
             <AppText variant="title" className="mt-4">
                 {title}

@@ -54,7 +54,7 @@ export function PdfContent({ uri, onUnreadable }: PdfContentProps) {
                 />
             </View>
             {pageCount === null ? (
-                <View className="absolute inset-0 bg-backdrop">
+                <View className="absolute inset-0 justify-center bg-backdrop">
                     <ProgressMessage title="Opening PDF" />
                 </View>
             ) : (
