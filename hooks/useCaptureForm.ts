@@ -8,12 +8,12 @@ export type CaptureForm = ReturnType<typeof useCaptureForm>;
 const RETRYABLE_CODES: CaptureErrorCode[] = ['storageFull', 'saveFailed'];
 
 /** The editable content of the capture sheet. A null `initialDraft` starts with the text field. */
-export function useCaptureForm(initialDraft: CaptureDraft | null) {
+export function useCaptureForm(initialDraft: CaptureDraft | null, initialEditedTitle?: string) {
     const { captureService } = useServices();
     const [entries, setEntries] = useState(initialDraft?.entries ?? []);
     const [refusals, setRefusals] = useState(initialDraft?.refusals ?? []);
     const [typedText, setTypedText] = useState(initialDraft ? null : '');
-    const [editedTitle, setEditedTitle] = useState<string | null>(null);
+    const [editedTitle, setEditedTitle] = useState(initialEditedTitle);
     const [errorCode, setErrorCode] = useState<CaptureErrorCode | null>(null);
     const [savedCount, setSavedCount] = useState(0);
 
@@ -49,6 +49,7 @@ export function useCaptureForm(initialDraft: CaptureDraft | null) {
         refusals,
         /** Null unless the sheet shows the text field. */
         typedText,
+        editedTitle,
         title: editedTitle ?? entries[0]?.defaultTitle ?? '',
         errorCode,
         /** The number of entries that a partly failed save has stored. */

@@ -6,6 +6,8 @@ export interface CaptureInput {
     payload: SharePayload;
     /** 'manual' is the "+" button. A 'provisionalShare' is replaced by the next request. */
     source: 'manual' | 'share' | 'provisionalShare';
+    /** The title that the user typed in the request that this one replaces. */
+    editedTitle?: string;
 }
 
 interface CaptureRequest extends CaptureInput {

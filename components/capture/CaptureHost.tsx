@@ -12,7 +12,7 @@ interface CaptureHostProps {
     captureQueue: CaptureQueueStore;
 }
 
-function ActiveCapture({ captureQueue, payload, source }: CaptureHostProps & CaptureInput) {
+function ActiveCapture({ captureQueue, payload, source, editedTitle }: CaptureHostProps & CaptureInput) {
     const { adapters, services } = useAppContext();
     const { replaceActiveRequest, finishActiveRequest } = captureQueue.getState();
     const prepareDraft = useCallback(() => services.captureService.prepareCapture(payload), [payload, services]);
@@ -24,8 +24,12 @@ function ActiveCapture({ captureQueue, payload, source }: CaptureHostProps & Cap
     return (
         <CaptureSheet
             initialDraft={isClipboardEmpty ? null : draftResult.value}
+            initialEditedTitle={editedTitle}
             onPayloadPicked={
-                isManual ? (pickedPayload) => replaceActiveRequest({ payload: pickedPayload, source }) : undefined
+                isManual
+                    ? (pickedPayload, title) =>
+                          replaceActiveRequest({ payload: pickedPayload, source, editedTitle: title })
+                    : undefined
             }
             onClose={finishActiveRequest}
         />
@@ -43,6 +47,7 @@ export function CaptureHost({ captureQueue }: CaptureHostProps) {
                 captureQueue={captureQueue}
                 payload={request.payload}
                 source={request.source}
+                editedTitle={request.editedTitle}
             />
         </Overlay>
     );

@@ -21,13 +21,14 @@ import { ExactAlarmOffer } from './ExactAlarmOffer';
 interface CaptureSheetProps {
     /** Null starts with the text field. */
     initialDraft: CaptureDraft | null;
+    initialEditedTitle?: string;
     /** When set, the sheet offers the text field and the file pickers as other sources. */
-    onPayloadPicked?: (payload: SharePayload) => void;
+    onPayloadPicked?: (payload: SharePayload, editedTitle?: string) => void;
     onClose: (outcome: 'saved' | 'dismissed') => void;
 }
 
-export function CaptureSheet({ initialDraft, onPayloadPicked, onClose }: CaptureSheetProps) {
-    const form = useCaptureForm(initialDraft);
+export function CaptureSheet({ initialDraft, initialEditedTitle, onPayloadPicked, onClose }: CaptureSheetProps) {
+    const form = useCaptureForm(initialDraft, initialEditedTitle);
     const [outcome, setOutcome] = useState<'saved' | 'dismissed' | null>(null);
     const [isCustomPickerOpen, setIsCustomPickerOpen] = useState(false);
     const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);

@@ -13,7 +13,7 @@ const BUTTON_PROPS = { variant: 'secondary', shape: 'pill', className: 'grow' } 
 
 interface ContentSourceButtonsProps {
     form: CaptureForm;
-    onPayloadPicked: (payload: SharePayload) => void;
+    onPayloadPicked: (payload: SharePayload, editedTitle?: string) => void;
 }
 
 /** The alternatives to the clipboard that the "+" sheet offers. */
@@ -26,7 +26,7 @@ export function ContentSourceButtons({ form, onPayloadPicked }: ContentSourceBut
         setIsPicking(true);
         await runUserAction(failureTitle, async () => {
             const files = await pickFiles();
-            if (files.length > 0) onPayloadPicked({ files, text: form.typedText ?? undefined });
+            if (files.length > 0) onPayloadPicked({ files, text: form.typedText ?? undefined }, form.editedTitle);
         });
         setIsPicking(false);
     }

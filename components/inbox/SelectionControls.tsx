@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { useAppContext } from '../../hooks/useAppContext';
 import { useSelectedItems } from '../../hooks/useItemSelection';
+import { useOverlayState } from '../../hooks/useOverlayState';
 import type { ItemSummary } from '../../utils/itemTypes';
 import { ActiveItemActionBar } from '../itemList/ItemActionBar';
 import { SnoozeSheet } from '../scheduling/SnoozeSheet';
@@ -24,7 +24,7 @@ export function SelectionControls({ items }: SelectionControlsProps) {
     const { selectionStore, undoStore } = useAppContext();
     const { selectItems, clearSelection } = selectionStore.getState();
     const selectedItems = useSelectedItems(items);
-    const [isSnoozeSheetOpen, setIsSnoozeSheetOpen] = useState(false);
+    const [isSnoozeSheetOpen, setIsSnoozeSheetOpen] = useOverlayState(false);
     useBackButton(clearSelection, useIsFocused());
 
     function handleComplete() {

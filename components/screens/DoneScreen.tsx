@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { useItemList } from '../../hooks/useItemList';
 import { useItemSearch } from '../../hooks/useItemSearch';
+import { useOverlayState } from '../../hooks/useOverlayState';
 import { useTimeSelector } from '../../hooks/useTimeSelector';
 import type { ItemSummary } from '../../utils/itemTypes';
 import { buildDoneSections } from '../../utils/listSections';
@@ -29,7 +30,7 @@ export function DoneScreen() {
         () => buildDoneSections(search.visibleItems, startOfToday),
         [search.visibleItems, startOfToday],
     );
-    const [pressedItem, setPressedItem] = useState<ItemSummary | null>(null);
+    const [pressedItem, setPressedItem] = useOverlayState<ItemSummary | null>(null);
 
     function renderContent() {
         if (hasFailed) return <RetryMessage title="Couldn't load completed items" onRetry={retryLoad} />;

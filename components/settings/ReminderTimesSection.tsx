@@ -1,5 +1,4 @@
-import { useState } from 'react';
-
+import { useOverlayState } from '../../hooks/useOverlayState';
 import { useSettings } from '../../hooks/useSettings';
 import { useTimeSelector } from '../../hooks/useTimeSelector';
 import { PRESET_NAMES } from '../../utils/presetLabels';
@@ -19,7 +18,7 @@ const WEEKEND_DAY_LABELS = { sat: 'Sat', sun: 'Sun' };
 export function ReminderTimesSection() {
     const settings = useSettings();
     const uses24HourClock = useTimeSelector((timeContext) => timeContext.uses24HourClock);
-    const [editedPreset, setEditedPreset] = useState<EditablePreset | null>(null);
+    const [editedPreset, setEditedPreset] = useOverlayState<EditablePreset | null>(null);
 
     function formatValue({ presetId, settingName }: EditablePreset) {
         const timeLabel = formatTimeOfDay(parseTimeSetting(settings[settingName]), uses24HourClock);

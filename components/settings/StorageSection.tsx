@@ -1,6 +1,6 @@
 import prettyBytes from 'pretty-bytes';
-import { useState } from 'react';
 
+import { useOverlayState } from '../../hooks/useOverlayState';
 import { useStorageUsage } from '../../hooks/useStorageUsage';
 import { GroupedList } from '../ui/GroupedList';
 import { GroupedListRow } from '../ui/GroupedListRow';
@@ -12,7 +12,7 @@ import { DeleteAllDialog } from './DeleteAllDialog';
 export function StorageSection() {
     const usageResult = useStorageUsage();
     const usage = usageResult.status === 'loaded' ? usageResult.value : null;
-    const [isDialogOpen, setIsDialogOpen] = useState(false);
+    const [isDialogOpen, setIsDialogOpen] = useOverlayState(false);
     return (
         <>
             <SectionHeading title="Storage" />
