@@ -16,7 +16,7 @@ export function encodeFile(file: File): Promise<EncodedFile> {
     });
 }
 
-function decodeBase64(base64: string): Uint8Array {
+export function decodeBase64(base64: string): Uint8Array {
     const binaryString = atob(base64);
     return new Uint8Array(binaryString.length).map((_byte, index) => binaryString.charCodeAt(index));
 }

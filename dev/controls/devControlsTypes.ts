@@ -76,6 +76,8 @@ export interface DevControls {
     seedItems(seeds: ItemSeed[]): Promise<void>;
     /** Calls `seedItems` with the items of the first launch. */
     seedSampleItems(): Promise<void>;
+    /** Replaces the database with a SQLite file in rollback-journal mode, then relaunches the app. */
+    importDatabase(bytes: Uint8Array): Promise<void>;
     shareContent(content: ShareContent): Promise<void>;
     shareSample(name: SampleName): Promise<void>;
     /** Replaces the browser's clipboard until the next launch. */

@@ -20,7 +20,7 @@ export function ControlPanel({ onDismiss }: ControlPanelProps) {
         <>
             <View className="flex-row items-center gap-2 pb-1 pl-1">
                 <View className="flex-1">
-                    <AppText variant="heading" role="heading">
+                    <AppText variant="heading" role="heading" aria-level={1}>
                         Device controls
                     </AppText>
                     <AppText variant="caption" color="subtle">
@@ -28,7 +28,12 @@ export function ControlPanel({ onDismiss }: ControlPanelProps) {
                     </AppText>
                 </View>
                 {onDismiss && (
-                    <IconButton icon="close" accessibilityLabel="Hide device controls" isFilled onPress={onDismiss} />
+                    <IconButton
+                        icon="close"
+                        accessibilityLabel="Hide device controls"
+                        variant="filled"
+                        onPress={onDismiss}
+                    />
                 )}
             </View>
             <ScrollView className="[scrollbar-color:theme(colors.raised)_transparent] [scrollbar-width:thin]">
@@ -38,12 +43,12 @@ export function ControlPanel({ onDismiss }: ControlPanelProps) {
                         <ShareControls onShare={onDismiss} />
                         <SectionHeading title="Clock" />
                         <ClockControls />
-                        <SectionHeading title="Permissions" />
-                        <PermissionControls />
                     </View>
                     <View className="shrink grow basis-72">
                         <SectionHeading title="Tray" />
                         <NotificationTray onTap={onDismiss} />
+                        <SectionHeading title="Permissions" />
+                        <PermissionControls />
                         <SectionHeading title="Phone" />
                         <SystemControls onRestart={onDismiss} />
                     </View>
