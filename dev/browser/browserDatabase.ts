@@ -1,6 +1,7 @@
-import { backupDatabaseAsync, deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { Database } from '../../services/interfaces/database';
 import { useDeviceStore } from '../runtime/deviceStore';
+import { createProcessDatabase } from './processDatabase';
 
 const DATABASE_NAME = 'soonbox.db';
 const FUTURE_SCHEMA_VERSION = 9999;
@@ -19,7 +20,7 @@ export async function openBrowserDatabase(): Promise<Database> {
             return database;
         }
         case null:
-            return openDatabaseAsync(DATABASE_NAME);
+            return createProcessDatabase(await openDatabaseAsync(DATABASE_NAME));
     }
 }
 
@@ -29,10 +30,11 @@ export function deleteBrowserDatabase(): Promise<void> {
 }
 
 /** The database must be closed. */
-export async function replaceBrowserDatabase(bytes: Uint8Array): Promise<void> {
-    const sourceDatabase = await deserializeDatabaseAsync(bytes);
-    const destDatabase = await openDatabaseAsync(DATABASE_NAME);
-    await backupDatabaseAsync({ sourceDatabase, destDatabase });
-    await sourceDatabase.closeAsync();
-    await destDatabase.closeAsync();
+export async function executeBrowserSql(sql: string): Promise<void> {
+    const database = await openDatabaseAsync(DATABASE_NAME);
+    try {
+        await database.withTransactionAsync(() => database.execAsync(sql));
+    } finally {
+        await database.closeAsync();
+    }
 }

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { replaceBrowserDatabase } from '../browser/browserDatabase';
+import { executeBrowserSql } from '../browser/browserDatabase';
 import { showActivity } from '../browser/browserDevice';
 import type { AppLauncher } from '../runtime/appLauncher';
 import { useDeviceStore } from '../runtime/deviceStore';
@@ -52,7 +52,7 @@ export function createDevControls(launcher: AppLauncher, firstLaunch: Promise<vo
 
         seedItems: (seeds) => runCommand(() => restartApp(() => saveItemSeeds(seeds))),
         seedSampleItems: () => runCommand(() => restartApp(async () => saveItemSeeds(await buildSampleSeeds()))),
-        importDatabase: (bytes) => runCommand(() => restartApp(() => replaceBrowserDatabase(bytes))),
+        executeSql: (sql) => runCommand(() => restartApp(() => executeBrowserSql(sql))),
         shareContent: (content) => runCommand(() => shareContent(getDevice(), content)),
         shareSample: (name) => runCommand(async () => shareContent(getDevice(), await buildSampleContent(name))),
         setClipboardText: (clipboardText) => runCommand(() => useLaunchStore.setState({ clipboardText })),

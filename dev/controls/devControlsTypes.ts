@@ -76,8 +76,8 @@ export interface DevControls {
     seedItems(seeds: ItemSeed[]): Promise<void>;
     /** Calls `seedItems` with the items of the first launch. */
     seedSampleItems(): Promise<void>;
-    /** Replaces the database with a SQLite file in rollback-journal mode, then relaunches the app. */
-    importDatabase(bytes: Uint8Array): Promise<void>;
+    /** Runs the statements in `sql` on the stored database, then relaunches the app. Seeds thousands of items quickly. */
+    executeSql(sql: string): Promise<void>;
     shareContent(content: ShareContent): Promise<void>;
     shareSample(name: SampleName): Promise<void>;
     /** Replaces the browser's clipboard until the next launch. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { DevicePlatform } from '../../dev/fakes/fakeNotifierTypes';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../utils/durations';

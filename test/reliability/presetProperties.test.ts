@@ -1,5 +1,5 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DAY_MS, HOUR_MS } from '../../utils/durations';
 import { type PresetId, resolvePresetTimes } from '../../utils/presetTimes';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { NotificationAction } from '../../../services/interfaces/notifier';
 import { MINUTE_MS } from '../../../utils/durations';
