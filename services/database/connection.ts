@@ -43,6 +43,8 @@ export async function initializeConnection(database: Database): Promise<Connecti
     await database.execAsync('PRAGMA busy_timeout = 5000');
     const schemaVersion = await readValidSchemaVersion(database);
     await database.execAsync('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
+    // Up to 32 MB, allocated on demand. A batch on thousands of items overflows the default cache of 2 MB.
+    await database.execAsync('PRAGMA cache_size = -32000');
     await migrateDatabase(database, schemaVersion);
     return { database, writeMutex: new Mutex() };
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../utils/durations';
 import { createTestContext } from '../support/createTestContext';
-import { findUncoveredReminders, type Reminder } from './support/invariants';
+import { findUncoveredReminders, type ItemReminder } from './support/invariants';
 
 const FIRST_REMIND_AT = Date.parse('2027-01-13T11:00Z');
 
@@ -24,7 +24,7 @@ describe.each(['ios', 'android'] as const)('with 1,000 active items on %s', (pla
         it('every item is announced at its own time when the user follows each prompt', async () => {
             const { clock, notifier, seedItems, waitUntilIdle } = await createTestContext({ platform });
             await seedItems(reminders.length, (index) => reminders[index]);
-            const missedReminders: Reminder[] = [];
+            const missedReminders: ItemReminder[] = [];
 
             for (const time of remindTimes) {
                 clock.advanceClock(time - clock.getCurrentTime());

@@ -2,15 +2,18 @@ import type { ScheduledNotification } from '../../../services/interfaces/notifie
 import type { Item } from '../../../utils/itemTypes';
 import type { TestContext } from '../../support/createTestContext';
 
-export type Reminder = Pick<Item, 'id' | 'remindAt'>;
+export type ItemReminder = Pick<Item, 'id' | 'remindAt'>;
 
 /** Repeats the identifier format instead of importing it, so that the checks are independent of the planner. */
-function formatOwnNotificationId({ id, remindAt }: Reminder): string {
+function formatOwnNotificationId({ id, remindAt }: ItemReminder): string {
     return `item:${id}:${remindAt}`;
 }
 
 /** Returns the reminders for which `notifications` has no own notification, no summary and no earlier prompt. */
-export function findUncoveredReminders(reminders: Reminder[], notifications: ScheduledNotification[]): Reminder[] {
+export function findUncoveredReminders(
+    reminders: ItemReminder[],
+    notifications: ScheduledNotification[],
+): ItemReminder[] {
     const ids = new Set(notifications.map(({ notificationId }) => notificationId));
     const listTimes = (type: string) =>
         [...ids].filter((id) => id.startsWith(type)).map((id) => Number(id.split(':')[1]));
@@ -24,7 +27,7 @@ export function findUncoveredReminders(reminders: Reminder[], notifications: Sch
     );
 }
 
-function isJustified(request: ScheduledNotification, reminders: Reminder[], context: TestContext): boolean {
+function isJustified(request: ScheduledNotification, reminders: ItemReminder[], context: TestContext): boolean {
     const { notificationId, itemId } = request;
     if (itemId !== null) {
         return reminders.some(
@@ -40,7 +43,7 @@ function isJustified(request: ScheduledNotification, reminders: Reminder[], cont
 }
 
 /** The pending notifications fit the limit, cover every future reminder and announce nothing else. */
-export async function expectNotificationsToMatch(context: TestContext, activeReminders: Reminder[]): Promise<void> {
+export async function expectNotificationsToMatch(context: TestContext, activeReminders: ItemReminder[]): Promise<void> {
     const { clock, notifier } = context;
     const requests = await notifier.listScheduledNotifications();
     const futureReminders = activeReminders.filter(({ remindAt }) => remindAt > clock.getCurrentTime());
