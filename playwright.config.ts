@@ -10,6 +10,7 @@ const OFFLINE_FLAGS = [
     '--disable-sync',
     '--no-first-run',
 ];
+const PHONE_TEXT_FLAGS = ['--font-render-hinting=none', '--disable-lcd-text'];
 
 const port = process.env.PREVIEW_PORT ?? '8090';
 const baseURL = `http://127.0.0.1:${port}`;
@@ -36,12 +37,12 @@ export default defineConfig({
         viewport: { width: 390, height: 844 },
         locale: 'en-US',
         timezoneId: 'UTC',
-        launchOptions: { executablePath: findChromium(), args: OFFLINE_FLAGS },
+        launchOptions: { executablePath: findChromium(), args: [...OFFLINE_FLAGS, ...PHONE_TEXT_FLAGS] },
         screenshot: 'only-on-failure',
     },
     projects: [
         { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
-        { name: 'screenshots', testDir: 'e2e/screenshots' },
+        { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 1.5 } },
     ],
     webServer: { command: `sirv dev/dist --host 127.0.0.1 --port ${port} --quiet`, url: baseURL },
 });

@@ -1,9 +1,7 @@
 import type { SampleName } from '../../dev/controls/devControlsTypes';
-import { getButton } from '../support/appActions';
-import { buildPdfFile, encodeFile } from '../support/sharedFiles';
+import { getButton } from '../support/locators';
+import { buildPdfFile, encodeFile } from '../support/contentBuilders';
 import type { ScreenState, StateContext } from './screenState';
-
-const KEYBOARD_HEIGHT_RATIO = 0.42;
 
 function buildSampleState(name: string, sampleName: SampleName, expectedText: string | RegExp): ScreenState {
     return { name, expectedText, enterState: ({ devControls }) => devControls.shareSample(sampleName) };
@@ -11,7 +9,7 @@ function buildSampleState(name: string, sampleName: SampleName, expectedText: st
 
 async function sharePdfs({ devControls }: StateContext, fileCount: number) {
     const files = Array.from({ length: fileCount }, (_, index) =>
-        buildPdfFile(`Lecture ${index + 1}.pdf`, { pageCount: index + 1 }),
+        buildPdfFile({ pageCount: index + 1 }, `Lecture ${index + 1}.pdf`),
     );
     await devControls.shareContent({ files: await Promise.all(files) });
 }
@@ -80,12 +78,10 @@ const SHARE_STATES: ScreenState[] = [
     {
         name: 'capture-keyboard-open',
         expectedText: 'Title (optional)',
-        // A browser has no on-screen keyboard, so the viewport shrinks by the height of one.
+        hasKeyboard: true,
         async enterState({ page, devControls }) {
             await devControls.shareSample('article');
             await page.getByLabel('Title (optional)').click();
-            const { width, height } = await page.evaluate(() => ({ width: innerWidth, height: innerHeight }));
-            await page.setViewportSize({ width, height: Math.round(height * (1 - KEYBOARD_HEIGHT_RATIO)) });
         },
     },
     {

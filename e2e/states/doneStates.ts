@@ -1,4 +1,4 @@
-import { getButton, openTab } from '../support/appActions';
+import { getButton, getTab } from '../support/locators';
 import type { ScreenState } from './screenState';
 
 const COMPLETED_ITEM_NAME = /^Fix a flat tyre/;
@@ -9,7 +9,7 @@ function buildDoneState(name: string, buttonNames: (string | RegExp)[], expected
         expectedText,
         async enterState({ page, devControls }) {
             await devControls.seedSampleItems();
-            await openTab(page, 'Done');
+            await getTab(page, 'Done').click();
             for (const buttonName of buttonNames) await getButton(page, buttonName).click();
         },
     };
@@ -21,5 +21,9 @@ export const DONE_STATES: ScreenState[] = [
     buildDoneState('done-item-viewer', [COMPLETED_ITEM_NAME, 'Open'], 'Completed today'),
     buildDoneState('restore-presets', [COMPLETED_ITEM_NAME, 'Restore to inbox'], 'Remind me again'),
     buildDoneState('restore-custom', [COMPLETED_ITEM_NAME, 'Restore to inbox', 'Custom'], 'Confirm'),
-    { name: 'done-empty', expectedText: 'Nothing completed yet', enterState: ({ page }) => openTab(page, 'Done') },
+    {
+        name: 'done-empty',
+        expectedText: 'Nothing completed yet',
+        enterState: ({ page }) => getTab(page, 'Done').click(),
+    },
 ];

@@ -1,6 +1,8 @@
 import { DAY_MS } from '../../utils/durations';
-import { dragElement, getButton, getInboxRow, longPressElement, openTab, startDrag } from '../support/appActions';
-import { seedUpcomingItems, type ScreenState, type StateContext } from './screenState';
+import { seedUpcomingItems } from '../support/appActions';
+import { dragElement, longPressElement, startDrag } from '../support/gestures';
+import { getButton, getInboxRow, getTab } from '../support/locators';
+import type { ScreenState, StateContext } from './screenState';
 
 async function searchSampleItems({ page, devControls }: StateContext, query: string) {
     await devControls.seedSampleItems();
@@ -17,7 +19,7 @@ export const INBOX_STATES: ScreenState[] = [
         resetOptions: { uses24HourClock: false },
         expectedText: 'Upcoming',
         async enterState({ page, devControls }) {
-            await openTab(page, 'Settings');
+            await getTab(page, 'Settings').click();
             await page.getByRole('radio', { name: 'Never' }).click();
             await seedUpcomingItems(devControls, [
                 { text: 'https://tides.example/january' },
@@ -43,6 +45,7 @@ export const INBOX_STATES: ScreenState[] = [
     {
         name: 'inbox-swipe-complete',
         expectedText: 'Complete',
+        isDragging: true,
         async enterState({ page, devControls }) {
             await devControls.seedSampleItems();
             await startDrag(getInboxRow(page, 'tower clock'), { x: 130 });
@@ -51,6 +54,7 @@ export const INBOX_STATES: ScreenState[] = [
     {
         name: 'inbox-swipe-delete',
         expectedText: 'Delete',
+        isDragging: true,
         async enterState({ page, devControls }) {
             await devControls.seedSampleItems();
             await startDrag(getInboxRow(page, 'Lake Arven'), { x: -130 });

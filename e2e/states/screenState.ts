@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { DevControls, ResetOptions, ShareContent } from '../../dev/controls/devControlsTypes';
-import { HOUR_MS } from '../../utils/durations';
+import type { DevControls, ResetOptions } from '../../dev/controls/devControlsTypes';
 
 export interface StateContext {
     page: Page;
@@ -12,16 +11,14 @@ export interface StateContext {
 export interface ScreenState {
     name: string;
     resetOptions?: ResetOptions;
+    /** True when a phone would show its keyboard. */
+    hasKeyboard?: boolean;
+    /** True when `enterState` leaves the mouse button down. */
+    isDragging?: boolean;
     /** A console error that the state causes on purpose. */
     expectedError?: RegExp;
     /** Visible once the state has been reached. */
     expectedText: string | RegExp;
     /** Starts from a fresh install. */
     enterState?: (context: StateContext) => Promise<unknown>;
-}
-
-export function seedUpcomingItems(devControls: DevControls, contents: ShareContent[]): Promise<void> {
-    return devControls.seedItems(
-        contents.map((content, index) => ({ content, createdOffsetMs: 0, remindOffsetMs: (index + 2) * HOUR_MS })),
-    );
 }

@@ -1,9 +1,9 @@
-import { getButton, openTab } from '../support/appActions';
+import { getButton, getTab } from '../support/locators';
 import type { ScreenState, StateContext } from './screenState';
 
 async function openSettings({ page, devControls }: StateContext, buttonName?: string | RegExp) {
     await devControls.seedSampleItems();
-    await openTab(page, 'Settings');
+    await getTab(page, 'Settings').click();
     if (buttonName) await getButton(page, buttonName).click();
 }
 
@@ -17,7 +17,7 @@ export const SETTINGS_STATES: ScreenState[] = [
         name: 'settings-permission-not-asked',
         expectedText: 'Not asked yet',
         async enterState(context) {
-            await openTab(context.page, 'Settings');
+            await getTab(context.page, 'Settings').click();
             await scrollToEnd(context);
         },
     },

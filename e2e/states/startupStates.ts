@@ -5,7 +5,7 @@ function buildFaultState(name: string, faults: Partial<DeviceFaults>, expectedTe
     return {
         name,
         expectedText,
-        expectedError: /databaseErrorCode|failsRender/,
+        expectedError: /database|user_version|failsRender/i,
         async enterState({ devControls }) {
             await devControls.seedSampleItems();
             await devControls.setFaults(faults);

@@ -1,13 +1,10 @@
 import type { ShareContent } from '../../dev/controls/devControlsTypes';
 import { HOUR_MS } from '../../utils/durations';
-import { dragElement, getButton, getInboxRow } from '../support/appActions';
-import { buildPdfFile, encodeFile } from '../support/sharedFiles';
-import { seedUpcomingItems, type ScreenState, type StateContext } from './screenState';
-
-const LONG_TEXT =
-    'The tide came in over the flats, and the birds moved up the beach ahead of it, a few steps at a time.\n\n'
-        .repeat(1000)
-        .slice(0, 100_000);
+import { openContent, seedUpcomingItems } from '../support/appActions';
+import { dragElement } from '../support/gestures';
+import { getButton, getInboxRow } from '../support/locators';
+import { buildPdfFile, encodeFile, MAX_LENGTH_TEXT } from '../support/contentBuilders';
+import type { ScreenState, StateContext } from './screenState';
 
 /** Opens the sample item whose title contains `title`, then presses `buttonNames` in order. */
 async function openSample({ page, devControls }: StateContext, title: string, buttonNames: (string | RegExp)[] = []) {
@@ -20,14 +17,9 @@ function buildLinkState(name: string, buttonNames: (string | RegExp)[], expected
     return { name, expectedText, enterState: (context) => openSample(context, 'tower clock', buttonNames) };
 }
 
-async function openContent({ page, devControls }: StateContext, content: ShareContent) {
-    await seedUpcomingItems(devControls, [content]);
-    await page.getByTestId('inbox-row').click();
-}
-
 async function openLockedPdf(context: StateContext) {
     await openContent(context, {
-        files: [await buildPdfFile('Bank statement.pdf', { pageCount: 1, password: 'secret' })],
+        files: [await buildPdfFile({ pageCount: 1, password: 'secret' })],
     });
 }
 
@@ -52,7 +44,7 @@ export const VIEWER_STATES: ScreenState[] = [
     {
         name: 'viewer-long-text',
         expectedText: /^Saved today/,
-        enterState: (context) => openContent(context, { text: LONG_TEXT }),
+        enterState: (context) => openContent(context, { text: MAX_LENGTH_TEXT }),
     },
     { name: 'viewer-image', expectedText: 'Snooze', enterState: (context) => openSample(context, 'hallway') },
     {

@@ -41,7 +41,7 @@ export const test = baseTest.extend<PreviewFixtures>({
     resetOptions: [{}, { option: true }],
 
     devControls: async ({ page, resetOptions }, provide) => {
-        await page.goto('/');
+        if (page.url() === 'about:blank') await page.goto('/');
         const devControls = createDevControlsProxy(page);
         await devControls.resetDevice({ ...DEFAULT_RESET_OPTIONS, ...resetOptions });
         await provide(devControls);
