@@ -23,6 +23,18 @@
             #root {
                 display: flex;
             }
+            /* A phone draws no focus ring around a text field and no permanent scroll bar. */
+            input,
+            textarea {
+                outline: none;
+                text-overflow: ellipsis;
+            }
+            [data-testid='device-screen'] * {
+                scrollbar-width: none;
+            }
+            ::selection {
+                background: #9f6efa66;
+            }
         </style>
     </head>
     <body>
