@@ -43,7 +43,11 @@ interface AppRootProps {
 
 export function AppRoot({ dependencies }: AppRootProps) {
     return (
-        <RootProviders dependencies={dependencies} prepareLaunch={runLaunchMaintenance}>
+        <RootProviders
+            dependencies={dependencies}
+            prepareLaunch={runLaunchMaintenance}
+            onFirstScreen={dependencies.adapters.appLifecycle.hideSplashScreen}
+        >
             <AppContent />
         </RootProviders>
     );

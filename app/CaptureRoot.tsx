@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { CaptureHost } from '../components/capture/CaptureHost';
+import { ProgressCover } from '../components/ui/ProgressCover';
 import { TOAST_DURATIONS_MS } from '../components/ui/ToastHost';
 import { useAppContext } from '../hooks/useAppContext';
 import { useCaptureQueue } from '../hooks/useCaptureQueue';
@@ -11,24 +12,30 @@ import { RootProviders } from './RootProviders';
 function CaptureContent() {
     const { adapters, services } = useAppContext();
     const captureQueue = useCaptureQueue({ receivesShares: true });
-    const finalOutcome = useStore(captureQueue, (state) => (state.requests.length === 0 ? state.lastOutcome : null));
+    const hasRequest = useStore(captureQueue, (state) => state.requests.length > 0);
+    const lastOutcome = useStore(captureQueue, (state) => state.lastOutcome);
+
+    // A reload between the last sheet and finishActivity would leave an invisible activity over the sending app.
+    useEffect(() => services.maintenanceService.blockReload(), [services]);
 
     // Returns to the sending app after the toast and the scheduling, unless another share arrives first.
     useEffect(() => {
-        if (finalOutcome === null) return;
+        if (hasRequest || lastOutcome === null) return;
         let isQueueEmpty = true;
         async function finishActivityWhenIdle() {
             await services.waitUntilIdle();
             if (isQueueEmpty) adapters.captureActivity?.finishActivity();
         }
-        const delayMs = finalOutcome === 'saved' ? TOAST_DURATIONS_MS.success : 0;
+        const delayMs = lastOutcome === 'saved' ? TOAST_DURATIONS_MS.success : 0;
         const timeoutId = setTimeout(() => void finishActivityWhenIdle(), delayMs);
         return () => {
             isQueueEmpty = false;
             clearTimeout(timeoutId);
         };
-    }, [adapters, finalOutcome, services]);
+    }, [adapters, hasRequest, lastOutcome, services]);
 
+    // The share arrives only after its files have been copied to the cache.
+    if (!hasRequest && lastOutcome === null) return <ProgressCover title="Getting ready" />;
     return <CaptureHost captureQueue={captureQueue} />;
 }
 

@@ -1,10 +1,9 @@
 import { Component, type ReactNode } from 'react';
 
 import { RenderErrorScreen } from '../components/screens/RenderErrorScreen';
-import type { DeviceAdapters } from '../services/interfaces/deviceAdapters';
 
 interface RenderErrorBoundaryProps {
-    adapters: DeviceAdapters;
+    onError: (error: unknown) => void;
     children: ReactNode;
 }
 
@@ -16,8 +15,7 @@ export class RenderErrorBoundary extends Component<RenderErrorBoundaryProps, { h
     }
 
     override componentDidCatch(error: unknown) {
-        this.props.adapters.logError(error);
-        this.props.adapters.appLifecycle.hideSplashScreen();
+        this.props.onError(error);
     }
 
     override render() {

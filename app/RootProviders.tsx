@@ -9,12 +9,17 @@ import { RenderErrorBoundary } from './RenderErrorBoundary';
 import { StartupGate, type StartupGateProps } from './StartupGate';
 
 /** The providers that both roots need. */
-export function RootProviders({ dependencies, prepareLaunch, children }: StartupGateProps) {
+export function RootProviders({ dependencies, prepareLaunch, onFirstScreen, children }: StartupGateProps) {
+    function handleRenderError(error: unknown) {
+        dependencies.adapters.logError(error);
+        onFirstScreen?.();
+    }
+
     return (
         <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden' }}>
             <StatusBar style="light" />
-            <RenderErrorBoundary adapters={dependencies.adapters}>
-                <StartupGate dependencies={dependencies} prepareLaunch={prepareLaunch}>
+            <RenderErrorBoundary onError={handleRenderError}>
+                <StartupGate dependencies={dependencies} prepareLaunch={prepareLaunch} onFirstScreen={onFirstScreen}>
                     <OverlayHost>{children}</OverlayHost>
                     <ToastHost />
                 </StartupGate>

@@ -12,12 +12,14 @@ export interface StartupGateProps {
     dependencies: AppDependencies;
     /** Runs after the services have loaded and before `children` render. */
     prepareLaunch?: (services: Services) => Promise<void>;
+    /** Called once `children` or an error screen has rendered. */
+    onFirstScreen?: () => void;
     children: ReactNode;
 }
 
-/** Keeps the splash screen up until fonts and services have loaded, then provides the app context. */
-export function StartupGate({ dependencies, prepareLaunch, children }: StartupGateProps) {
-    const { appLifecycle, clock, logError } = dependencies.adapters;
+/** Renders nothing until fonts and services have loaded, then provides the app context. */
+export function StartupGate({ dependencies, prepareLaunch, onFirstScreen, children }: StartupGateProps) {
+    const { clock, logError } = dependencies.adapters;
     const areFontsReady = useAppFonts();
 
     const loadAppContext = useCallback(async () => {
@@ -29,8 +31,8 @@ export function StartupGate({ dependencies, prepareLaunch, children }: StartupGa
     const isLoading = result.status === 'loading' || !areFontsReady;
 
     useEffect(() => {
-        if (!isLoading) appLifecycle.hideSplashScreen();
-    }, [appLifecycle, isLoading]);
+        if (!isLoading) onFirstScreen?.();
+    }, [isLoading, onFirstScreen]);
 
     useEffect(() => {
         if (result.status !== 'loaded') return;
