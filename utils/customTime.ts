@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS } from './durations';
 
 export type CustomTimeError = 'belowMinimum' | 'aboveMaximum';
 
-export const MIN_LEAD_TIME_MS = MINUTE_MS;
+const MIN_LEAD_TIME_MS = MINUTE_MS;
 export const MAX_LEAD_TIME_MS = 365 * DAY_MS;
 
 /** Returns the violated bound, or null when the lead time of `remindAt` is within both bounds, inclusive. */

@@ -15,7 +15,7 @@ export const DAYS_PER_WEEK = 7;
 const WEEKDAY_INDEXES: Record<WeekendDay, number> = { sun: 0, sat: 6 };
 
 /** Returns the instant of `timeOfDay` ('HH:mm') on the local calendar day `dayOffset` days after `now`. */
-export function resolveTimeOfDay(timeOfDay: string, now: number, dayOffset = 0): number {
+function resolveTimeOfDay(timeOfDay: string, now: number, dayOffset = 0): number {
     const [hour, minute] = timeOfDay.split(':').map(Number);
     const today = dayjs(now);
     // One constructor call: chained setters can pass through a local time that a DST transition skips.

@@ -22,7 +22,7 @@ interface CaptureFormFieldsProps {
     form: CaptureForm;
 }
 
-/** The part of the capture sheet above the presets: notices, the preview or text field, and the title. */
+/** The part of the capture sheet above the presets: the preview or text field, and the title. */
 export function CaptureFormFields({ form }: CaptureFormFieldsProps) {
     const { entries, refusals, typedText } = form;
     const soleRefusal = entries.length === 0 && refusals.length === 1 ? refusals[0] : undefined;
@@ -35,9 +35,6 @@ export function CaptureFormFields({ form }: CaptureFormFieldsProps) {
                     title={`${formatCount(form.savedCount, 'item')} saved`}
                     description="What you see below is not saved."
                 />
-            )}
-            {form.errorCode && (
-                <NoticeBanner icon="alert-circle-outline" color="danger" {...CAPTURE_ERROR_MESSAGES[form.errorCode]} />
             )}
             {soleRefusal ? (
                 <RefusalMessage {...soleRefusal} />

@@ -6,15 +6,12 @@ import { useCaptureSave } from '../../hooks/useCaptureSave';
 import type { CaptureDraft, SharePayload } from '../../utils/captureTypes';
 import type { ReminderChoice } from '../../utils/presetLabels';
 import { CustomTimePicker } from '../scheduling/CustomTimePicker';
-import { PresetList } from '../scheduling/PresetList';
 import { BottomSheet } from '../ui/BottomSheet';
 import { DialogBox } from '../ui/DialogBox';
-import { LabelButton } from '../ui/LabelButton';
 import { Overlay } from '../ui/Overlay';
 import { ProgressCover } from '../ui/ProgressCover';
 import { showToast } from '../ui/ToastHost';
-import { CaptureFormFields } from './CaptureFormFields';
-import { ContentSourceButtons } from './ContentSourceButtons';
+import { CaptureFormView } from './CaptureFormView';
 import { DuplicatePrompt } from './DuplicatePrompt';
 import { ExactAlarmOffer } from './ExactAlarmOffer';
 
@@ -84,15 +81,13 @@ export function CaptureSheet({ initialDraft, initialEditedTitle, onPayloadPicked
         if (step.name === 'exactAlarmOffer') return <ExactAlarmOffer onAnswered={() => handleSaved(step.reminder)} />;
         if (isCustomPickerOpen) return <CustomTimePicker onConfirm={handleTimeSelect} />;
         return (
-            <>
-                <CaptureFormFields form={form} />
-                {onPayloadPicked && <ContentSourceButtons form={form} onPayloadPicked={onPayloadPicked} />}
-                {form.canSave ? (
-                    <PresetList onSelect={handleTimeSelect} onCustomPress={() => setIsCustomPickerOpen(true)} />
-                ) : (
-                    <LabelButton label="Close" variant="secondary" onPress={handleDiscard} />
-                )}
-            </>
+            <CaptureFormView
+                form={form}
+                onPayloadPicked={onPayloadPicked}
+                onTimeSelect={handleTimeSelect}
+                onCustomPress={() => setIsCustomPickerOpen(true)}
+                onClose={handleDiscard}
+            />
         );
     }
 

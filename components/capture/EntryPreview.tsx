@@ -6,7 +6,7 @@ import { useAppContext } from '../../hooks/useAppContext';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
 import type { CaptureEntry, FileEntry, TextEntry } from '../../utils/captureTypes';
 import { formatCount } from '../../utils/countLabels';
-import { truncateText } from '../../utils/text';
+import { splitNonBlankLines, truncateText } from '../../utils/text';
 import { KIND_APPEARANCES, KIND_NAMES } from '../itemList/kindAppearances';
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
@@ -22,11 +22,13 @@ function formatFileDetail({ kind, fileSize }: FileEntry): string {
 
 function TextPreview({ entry }: { entry: TextEntry }) {
     const excerpt = truncateText(entry.text, TEXT_PREVIEW_LENGTH);
+    // Only the first line break is kept, so that a list of short lines does not push the presets off screen.
+    const [firstLine, ...laterLines] = splitNonBlankLines(excerpt);
     return (
         <View className="flex-1 flex-row gap-3">
             <IconTile {...KIND_APPEARANCES.text} />
             <AppText variant="caption" color="muted" className="flex-1 self-center text-left">
-                {excerpt.replace(/\s+/g, ' ').trim()}
+                {`${firstLine ?? ''}\n${laterLines.join(' ')}`.trim()}
                 {excerpt.length < entry.text.length && '…'}
             </AppText>
         </View>

@@ -7,6 +7,7 @@ import { RestoreSheet } from '../scheduling/RestoreSheet';
 import { BottomSheet } from '../ui/BottomSheet';
 import { GroupedList } from '../ui/GroupedList';
 import { GroupedListRow } from '../ui/GroupedListRow';
+import { SheetContent } from '../ui/SheetContent';
 
 interface DoneItemSheetProps {
     item: ItemSummary;
@@ -31,22 +32,24 @@ export function DoneItemSheet({ item, onOpenItem, onClose }: DoneItemSheetProps)
     if (isRestoring) return <RestoreSheet itemId={item.id} onClose={onClose} />;
     return (
         <BottomSheet title={item.title} onClose={onClose}>
-            <GroupedList>
-                <GroupedListRow {...KIND_APPEARANCES[item.kind]} label="Open" onPress={handleOpen} />
-                <GroupedListRow
-                    icon="arrow-undo-outline"
-                    color="success"
-                    label="Restore to inbox"
-                    onPress={() => setIsRestoring(true)}
-                />
-                <GroupedListRow
-                    icon="trash-outline"
-                    color="danger"
-                    label="Delete"
-                    labelColor="danger"
-                    onPress={handleDelete}
-                />
-            </GroupedList>
+            <SheetContent>
+                <GroupedList>
+                    <GroupedListRow {...KIND_APPEARANCES[item.kind]} label="Open" onPress={handleOpen} />
+                    <GroupedListRow
+                        icon="arrow-undo-outline"
+                        color="success"
+                        label="Restore to inbox"
+                        onPress={() => setIsRestoring(true)}
+                    />
+                    <GroupedListRow
+                        icon="trash-outline"
+                        color="danger"
+                        label="Delete"
+                        labelColor="danger"
+                        onPress={handleDelete}
+                    />
+                </GroupedList>
+            </SheetContent>
         </BottomSheet>
     );
 }

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { FloatingBar } from '../ui/FloatingBar';
 import { FloatingPill } from '../ui/FloatingPill';
 import { IconButton } from '../ui/IconButton';
 import { LabelButton } from '../ui/LabelButton';
-import { useIsLargeText } from '../ui/useIsLargeText';
+
+/** The window width, at the default text size, that fits both labels with their icons. */
+const MIN_WIDTH_FOR_ICONS = 320;
 
 interface ItemActionBarProps {
     onDelete: () => void;
@@ -29,7 +32,8 @@ interface ActiveItemActionBarProps {
 }
 
 export function ActiveItemActionBar({ onComplete, onSnooze, onDelete }: ActiveItemActionBarProps) {
-    const hasIcons = !useIsLargeText();
+    const { width, fontScale } = useWindowDimensions();
+    const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
     return (
         <ItemActionBar onDelete={onDelete}>
             <LabelButton

@@ -14,6 +14,7 @@ import { formatFullDateTime } from '../../utils/timeLabels';
 import { AppText } from '../ui/AppText';
 import { ErrorText } from '../ui/ErrorText';
 import { LabelButton } from '../ui/LabelButton';
+import { SheetContent } from '../ui/SheetContent';
 
 const ERROR_MESSAGES: Record<CustomTimeError, string> = {
     belowMinimum: 'Pick a time at least 1 minute from now',
@@ -24,6 +25,7 @@ interface CustomTimePickerProps {
     onConfirm: (reminder: ReminderChoice) => void;
 }
 
+/** The body of a BottomSheet. */
 export function CustomTimePicker({ onConfirm }: CustomTimePickerProps) {
     const { platformViews, timeStore } = useAppContext();
     const timeContext = useTimeContext();
@@ -39,7 +41,19 @@ export function CustomTimePicker({ onConfirm }: CustomTimePickerProps) {
     }
 
     return (
-        <View className="gap-3">
+        <SheetContent
+            footer={
+                <>
+                    <View className="min-h-touch items-center justify-center gap-1">
+                        <AppText variant="title" color={error ? 'subtle' : 'accentText'} className="text-center">
+                            {label}
+                        </AppText>
+                        {error && <ErrorText message={ERROR_MESSAGES[error]} />}
+                    </View>
+                    <LabelButton label="Confirm" disabled={error !== null} onPress={handleConfirm} />
+                </>
+            }
+        >
             <platformViews.DateTimeInput
                 mode="datetime"
                 value={remindAt}
@@ -48,13 +62,6 @@ export function CustomTimePicker({ onConfirm }: CustomTimePickerProps) {
                 uses24HourClock={timeContext.uses24HourClock}
                 onChange={setRemindAt}
             />
-            <View className="min-h-touch items-center justify-center gap-1">
-                <AppText variant="title" color={error ? 'subtle' : 'accentText'} className="text-center">
-                    {label}
-                </AppText>
-                {error && <ErrorText message={ERROR_MESSAGES[error]} />}
-            </View>
-            <LabelButton label="Confirm" disabled={error !== null} onPress={handleConfirm} />
-        </View>
+        </SheetContent>
     );
 }

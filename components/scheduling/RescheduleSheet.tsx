@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useAppContext } from '../../hooks/useAppContext';
 import type { ReminderChoice } from '../../utils/presetLabels';
 import { BottomSheet } from '../ui/BottomSheet';
+import { SheetContent } from '../ui/SheetContent';
 import { showToast } from '../ui/ToastHost';
 import { CustomTimePicker } from './CustomTimePicker';
 import { PresetList } from './PresetList';
@@ -52,7 +53,9 @@ export function RescheduleSheet({
             {isCustomPickerOpen ? (
                 <CustomTimePicker onConfirm={handleSelect} />
             ) : (
-                <PresetList onSelect={handleSelect} onCustomPress={() => setIsCustomPickerOpen(true)} />
+                <SheetContent>
+                    <PresetList onSelect={handleSelect} onCustomPress={() => setIsCustomPickerOpen(true)} />
+                </SheetContent>
             )}
         </BottomSheet>
     );

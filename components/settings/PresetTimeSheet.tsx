@@ -8,6 +8,7 @@ import { parseTimeSetting, serializeTimeSetting } from '../../utils/timeOfDaySet
 import { BottomSheet } from '../ui/BottomSheet';
 import { LabelButton } from '../ui/LabelButton';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { SheetContent } from '../ui/SheetContent';
 import type { EditablePreset } from './editablePresets';
 
 const WEEKEND_DAY_OPTIONS = [
@@ -35,21 +36,22 @@ export function PresetTimeSheet({ preset: { presetId, settingName }, onClose }: 
 
     return (
         <BottomSheet title={PRESET_NAMES[presetId]} isClosing={isSaved} onClose={onClose}>
-            {presetId === 'weekend' && (
-                <SegmentedControl
-                    accessibilityLabel="Weekend day"
-                    options={WEEKEND_DAY_OPTIONS}
-                    value={weekendDay}
-                    onChange={setWeekendDay}
+            <SheetContent footer={<LabelButton label="Save" onPress={handleSave} />}>
+                {presetId === 'weekend' && (
+                    <SegmentedControl
+                        accessibilityLabel="Weekend day"
+                        options={WEEKEND_DAY_OPTIONS}
+                        value={weekendDay}
+                        onChange={setWeekendDay}
+                    />
+                )}
+                <platformViews.DateTimeInput
+                    mode="time"
+                    value={time}
+                    uses24HourClock={uses24HourClock}
+                    onChange={setTime}
                 />
-            )}
-            <platformViews.DateTimeInput
-                mode="time"
-                value={time}
-                uses24HourClock={uses24HourClock}
-                onChange={setTime}
-            />
-            <LabelButton label="Save" onPress={handleSave} />
+            </SheetContent>{' '}
         </BottomSheet>
     );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
@@ -26,7 +26,7 @@ interface BottomSheetProps {
     children: ReactNode;
 }
 
-/** Render inside an Overlay. */
+/** Render inside an Overlay, with a SheetContent as its child. */
 export function BottomSheet({
     title,
     isClosing = false,
@@ -36,7 +36,7 @@ export function BottomSheet({
     onClose,
     children,
 }: BottomSheetProps) {
-    const { barTop, barBottom } = useScreenInsets();
+    const { barTop } = useScreenInsets();
     const [isDismissed, setIsDismissed] = useState(false);
     const isSlidingOut = isClosing || isDismissed;
     const handleDismiss = onDismissAttempt ?? (() => setIsDismissed(true));
@@ -93,11 +93,7 @@ export function BottomSheet({
                             </View>
                         </View>
                     </GestureDetector>
-                    <ScrollView className="grow-0" keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-                        <View className="gap-3 px-screenMargin" style={{ paddingBottom: barBottom }}>
-                            {children}
-                        </View>
-                    </ScrollView>
+                    {children}
                 </View>
             </Animated.View>
         </KeyboardAvoidingView>

@@ -14,8 +14,8 @@ const VARIANTS = {
 } as const;
 
 const SHAPE_CLASSES = {
-    block: 'min-h-control rounded-row px-4',
-    pill: 'min-h-touch rounded-pill px-3',
+    block: 'min-h-control gap-2 rounded-row px-4',
+    pill: 'min-h-touch gap-1.5 rounded-pill px-[11px]',
 };
 
 interface LabelButtonProps {
@@ -45,7 +45,7 @@ export function LabelButton({
             disabled={disabled}
             onPress={onPress}
             className={clsx(
-                'flex-row items-center justify-center gap-2 py-1 active:opacity-70',
+                'flex-row items-center justify-center py-1 active:opacity-70',
                 SHAPE_CLASSES[shape],
                 backgroundClass,
                 disabled && 'opacity-40',

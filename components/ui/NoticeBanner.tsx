@@ -52,7 +52,7 @@ export function NoticeBanner({ icon, color, title, description, action }: Notice
             className={`${className} active:opacity-70`}
         >
             {content}
-            <AppText variant="title" color={color} className="pr-1">
+            <AppText variant="title" color={color} className="shrink-0 pr-1">
                 {action.label}
             </AppText>
         </Pressable>

@@ -33,8 +33,8 @@ export const gradients = {
     screen: ['#0f172a', '#1e1b4b', '#312e81'],
     sheet: ['#0f172a', '#1b1a45'],
     brand: ['#06b6d4', '#ec4899', '#f59e0b'],
-    topFade: ['#0f172a', '#11182ff2', '#13183400'],
-    bottomFade: ['#2b287000', '#2e2b79e6', '#312e81'],
+    topFade: ['#0f172a', '#10172c', '#11182ffa', '#121831e6', '#13183400'],
+    bottomFade: ['#2b287000', '#2d2a76e6', '#2f2c7c', '#312e81'],
     sun: ['#fde68a', '#f59e0b', '#ec4899'],
     tray: ['#b592fc', '#6d28d9'],
 } as const;

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
+import { layoutSizes } from '../ui/themeTokens';
+import { useScreenInsets } from '../ui/useScreenInsets';
 import { useImageZoom } from './useImageZoom';
 
 /**
@@ -26,13 +28,16 @@ interface ImageContentProps {
 
 export function ImageContent({ uri, accessibilityLabel, onUnreadable }: ImageContentProps) {
     const { zoomGesture, zoomStyle, handleViewportLayout, setImageSize } = useImageZoom();
+    const { contentTop, contentBottom } = useScreenInsets();
     return (
         <GestureDetector gesture={zoomGesture}>
             <View
                 accessible
                 role="img"
                 aria-label={accessibilityLabel}
-                className="flex-1 overflow-hidden"
+                className="flex-1"
+                // The fitted image clears both bars. A zoomed one overflows under them.
+                style={{ marginTop: contentTop + layoutSizes.screenMargin, marginBottom: contentBottom }}
                 onLayout={handleViewportLayout}
             >
                 <Animated.View

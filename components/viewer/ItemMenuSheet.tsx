@@ -7,6 +7,7 @@ import type { Item } from '../../utils/itemTypes';
 import { BottomSheet } from '../ui/BottomSheet';
 import { GroupedList } from '../ui/GroupedList';
 import { GroupedListRow } from '../ui/GroupedListRow';
+import { SheetContent } from '../ui/SheetContent';
 import { useCopyToClipboard } from './useCopyToClipboard';
 
 interface ItemMenuSheetProps {
@@ -30,32 +31,34 @@ export function ItemMenuSheet({ item, onRename, onKeepLonger, onClose }: ItemMen
 
     return (
         <BottomSheet title={item.title} isClosing={isClosing} onClose={onClose}>
-            <GroupedList>
-                <GroupedListRow
-                    icon="share-outline"
-                    color="cyan"
-                    label="Share"
-                    onPress={() => closeAndRun(() => shareItem(item))}
-                />
-                {copyableText !== null && (
+            <SheetContent>
+                <GroupedList>
                     <GroupedListRow
-                        icon="copy-outline"
-                        color="pink"
-                        label={item.kind === 'link' ? 'Copy link' : 'Copy text'}
-                        onPress={() => closeAndRun(() => copyToClipboard(copyableText))}
+                        icon="share-outline"
+                        color="cyan"
+                        label="Share"
+                        onPress={() => closeAndRun(() => shareItem(item))}
                     />
-                )}
-                <GroupedListRow icon="create-outline" color="accentText" label="Rename" onPress={onRename} />
-                {item.status === 'active' && expiryLabel !== null && (
-                    <GroupedListRow
-                        icon="hourglass-outline"
-                        color="warning"
-                        label="Keep longer"
-                        detail={expiryLabel}
-                        onPress={onKeepLonger}
-                    />
-                )}
-            </GroupedList>
+                    {copyableText !== null && (
+                        <GroupedListRow
+                            icon="copy-outline"
+                            color="pink"
+                            label={item.kind === 'link' ? 'Copy link' : 'Copy text'}
+                            onPress={() => closeAndRun(() => copyToClipboard(copyableText))}
+                        />
+                    )}
+                    <GroupedListRow icon="create-outline" color="accentText" label="Rename" onPress={onRename} />
+                    {item.status === 'active' && expiryLabel !== null && (
+                        <GroupedListRow
+                            icon="hourglass-outline"
+                            color="warning"
+                            label="Keep longer"
+                            detail={expiryLabel}
+                            onPress={onKeepLonger}
+                        />
+                    )}
+                </GroupedList>
+            </SheetContent>
         </BottomSheet>
     );
 }

@@ -7,6 +7,7 @@ import type { Item } from '../../utils/itemTypes';
 import { BottomSheet } from '../ui/BottomSheet';
 import { GroupedList } from '../ui/GroupedList';
 import { GroupedListRow } from '../ui/GroupedListRow';
+import { SheetContent } from '../ui/SheetContent';
 import { showToast } from '../ui/ToastHost';
 
 interface KeepLongerSheetProps {
@@ -30,22 +31,24 @@ export function KeepLongerSheet({ item, onClose }: KeepLongerSheetProps) {
 
     return (
         <BottomSheet title="Keep longer" isClosing={isClosing} onClose={onClose}>
-            <GroupedList>
-                {defaultExpiryDays !== null && (
+            <SheetContent>
+                <GroupedList>
+                    {defaultExpiryDays !== null && (
+                        <GroupedListRow
+                            icon="hourglass-outline"
+                            color="warning"
+                            label={`Add ${formatCount(defaultExpiryDays, 'day')}`}
+                            onPress={() => extendExpiry(defaultExpiryDays)}
+                        />
+                    )}
                     <GroupedListRow
-                        icon="hourglass-outline"
-                        color="warning"
-                        label={`Add ${formatCount(defaultExpiryDays, 'day')}`}
-                        onPress={() => extendExpiry(defaultExpiryDays)}
+                        icon="infinite"
+                        color="accentText"
+                        label="Never expire"
+                        onPress={() => extendExpiry(null)}
                     />
-                )}
-                <GroupedListRow
-                    icon="infinite"
-                    color="accentText"
-                    label="Never expire"
-                    onPress={() => extendExpiry(null)}
-                />
-            </GroupedList>
+                </GroupedList>
+            </SheetContent>
         </BottomSheet>
     );
 }

@@ -39,7 +39,7 @@ export function PdfPasswordPrompt({ hasFailedAttempt, onSubmit }: PdfPasswordPro
                         autoCorrect={false}
                         enterKeyHint="go"
                     />
-                    <LabelButton label="Unlock" variant="light" disabled={password === ''} onPress={handleSubmit} />
+                    <LabelButton label="Unlock" disabled={password === ''} onPress={handleSubmit} />
                 </View>
             </StatusMessage>
         </ScreenScrollView>
