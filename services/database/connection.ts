@@ -38,6 +38,19 @@ export function convertOpenError(error: unknown): DatabaseOpenError {
     return new DatabaseOpenError(code, `Opening the database failed: ${String(error)}`, { cause: error });
 }
 
+/** expo-sqlite reads a result in several native calls, and a checkpoint between them fails with SQLITE_LOCKED. */
+function serializeStatements(database: Database): Database {
+    const statementMutex = new Mutex();
+    return {
+        execAsync: (sql) => statementMutex.runExclusive(() => database.execAsync(sql)),
+        runAsync: (sql, parameters) => statementMutex.runExclusive(() => database.runAsync(sql, parameters)),
+        getAllAsync: (sql, parameters) => statementMutex.runExclusive(() => database.getAllAsync(sql, parameters)),
+        getFirstAsync: (sql, parameters) => statementMutex.runExclusive(() => database.getFirstAsync(sql, parameters)),
+        withTransactionAsync: (task) => database.withTransactionAsync(task),
+        closeAsync: () => statementMutex.runExclusive(() => database.closeAsync()),
+    };
+}
+
 /** Configures and migrates `database`. Rejects before any write when it is damaged or has a newer schema. */
 export async function initializeConnection(database: Database): Promise<Connection> {
     await database.execAsync('PRAGMA busy_timeout = 5000');
@@ -46,5 +59,5 @@ export async function initializeConnection(database: Database): Promise<Connecti
     // Up to 32 MB, allocated on demand. A batch on thousands of items overflows the default cache of 2 MB.
     await database.execAsync('PRAGMA cache_size = -32000');
     await migrateDatabase(database, schemaVersion);
-    return { database, writeMutex: new Mutex() };
+    return { database: serializeStatements(database), writeMutex: new Mutex() };
 }
