@@ -46,8 +46,6 @@ function createPlatformProject(platform) {
         testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/services/adapters/**/*.test.ts', '<rootDir>/index.test.ts'],
         testPathIgnorePatterns: ['/node_modules/', `\\.${otherPlatform}\\.test\\.tsx$`],
         setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/viewLibraryMocks.ts'],
-        // expo-font imports expo-asset without declaring it, and npm nests that package inside expo.
-        modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
         moduleNameMapper: {
             '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
             '^react-native-gesture-handler/jest-utils$':

@@ -32,6 +32,14 @@
             [data-testid='device-screen'] * {
                 scrollbar-width: none;
             }
+            /*
+             * Covered screens, as React Navigation marks them in a browser. As on a phone, they keep their layout
+             * and take no focus. Without a layout, FlashList measures empty rows and mounts all of them.
+             */
+            [aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
+                display: flex !important;
+                visibility: hidden;
+            }
             ::selection {
                 background: #9f6efa66;
             }

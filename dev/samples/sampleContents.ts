@@ -4,7 +4,7 @@ import { buildItineraryPdf } from './itineraryPdf';
 import { renderScene } from './renderScene';
 import { LIGHTHOUSE_SCENE, type Scene } from './sampleScenes';
 
-export const ARTICLE_TITLE = 'The mountain village that gave up its only road';
+const ARTICLE_TITLE = 'The mountain village that gave up its only road';
 
 const RECIPE_TEXT = `Lemony white beans on toast
 

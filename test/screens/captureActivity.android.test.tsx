@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from '../../utils/durations';
 import { pauseNextCall } from '../support/pauseNextCall';
 import { createTestApp, type TestApp } from '../support/renderApp';
 import { getHeading, listRowTitles } from '../support/screenQueries';
-import { openTab, pressButton, runInteraction, waitForToastTimeout } from '../support/userActions';
+import { advanceTimers, openTab, pressButton, runInteraction, waitForToastTimeout } from '../support/userActions';
 
 let app: TestApp;
 
@@ -45,6 +45,32 @@ describe('capture activity', () => {
         await runInteraction(await pausedCall);
 
         expect(app.captureActivity?.finishCount).toBe(1);
+    });
+
+    it('shows progress until the share arrives', async () => {
+        jest.spyOn(app.shareReceiver, 'emitShare').mockImplementation(() => undefined);
+
+        await app.shareContent({ text: 'Milk' });
+        await advanceTimers(300);
+
+        expect(screen.getByText('Getting ready')).toBeOnTheScreen();
+    });
+
+    it('leaves the splash screen to the main root', async () => {
+        const hideSplashScreen = jest.spyOn(app.appLifecycle, 'hideSplashScreen');
+
+        await app.shareContent({ text: 'Milk' });
+
+        expect(hideSplashScreen).not.toHaveBeenCalled();
+    });
+
+    it('does not reload for a time-zone change before the activity has finished', async () => {
+        await app.shareContent({ text: 'Milk' });
+        app.locale.setTimeZone('Asia/Tokyo');
+
+        await pressButton(/^Tonight/);
+
+        expect(app.appLifecycle.reloadCount).toBe(0);
     });
 
     it('stays open for a share that arrives during the toast', async () => {
