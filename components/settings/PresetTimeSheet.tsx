@@ -51,7 +51,7 @@ export function PresetTimeSheet({ preset: { presetId, settingName }, onClose }: 
                     uses24HourClock={uses24HourClock}
                     onChange={setTime}
                 />
-            </SheetContent>{' '}
+            </SheetContent>
         </BottomSheet>
     );
 }
