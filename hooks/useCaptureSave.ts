@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 
-import type { DuplicateLink } from '../services/captureService';
-import type { CaptureEntry, CaptureErrorCode } from '../utils/captureTypes';
+import type { CaptureEntry, CaptureFailure, DuplicateLink } from '../utils/captureTypes';
 import type { ReminderChoice } from '../utils/presetLabels';
 import { useAppContext } from './useAppContext';
 
 interface SaveRequest {
     entries: CaptureEntry[];
-    title: string;
+    /** The title that the user typed, if any. It applies when there is exactly one entry. */
+    title?: string;
     reminder: ReminderChoice;
 }
 
@@ -18,13 +18,13 @@ type CaptureStep =
 
 interface CaptureSaveOptions {
     onSaved: (reminder: ReminderChoice) => void;
-    onFailed: (failures: { entry: CaptureEntry; code: CaptureErrorCode }[], savedCount: number) => void;
+    onFailed: (failures: CaptureFailure[], savedCount: number) => void;
 }
 
 /** The steps from a chosen time to a saved item. */
 export function useCaptureSave({ onSaved, onFailed }: CaptureSaveOptions) {
-    const { adapters, services, undoStore } = useAppContext();
-    const { captureService } = services;
+    const { adapters, services, runUserAction, undoStore } = useAppContext();
+    const { captureService, itemService } = services;
     const [step, setStep] = useState<CaptureStep>({ name: 'editing' });
     const [savingEntryNumber, setSavingEntryNumber] = useState<number | null>(null);
     // A ref, because the second tap of a double tap can arrive before the next render.
@@ -76,10 +76,23 @@ export function useCaptureSave({ onSaved, onFailed }: CaptureSaveOptions) {
         else await saveEntries(request);
     }
 
+    async function updateDuplicate(request: SaveRequest, duplicate: DuplicateLink) {
+        const title = request.entries.length === 1 ? request.title?.trim() : undefined;
+        if (
+            title &&
+            !(await runUserAction("Couldn't update", () => itemService.renameItem(duplicate.item.id, title)))
+        ) {
+            isLockedRef.current = false;
+            return;
+        }
+        await saveEntries(request, duplicate);
+    }
+
     async function resolveDuplicate(resolution: 'update' | 'saveCopy') {
         if (isLockedRef.current || step.name !== 'duplicate') return;
         isLockedRef.current = true;
-        await saveEntries(step.request, resolution === 'update' ? step.duplicate : undefined);
+        if (resolution === 'update') await updateDuplicate(step.request, step.duplicate);
+        else await saveEntries(step.request);
     }
 
     return { step, savingEntryNumber, startSave, resolveDuplicate };

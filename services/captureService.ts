@@ -1,19 +1,20 @@
-import type { CaptureDraft, CaptureEntry, CaptureErrorCode, LinkEntry, SharePayload } from '../utils/captureTypes';
+import type {
+    CaptureDraft,
+    CaptureEntry,
+    CaptureErrorCode,
+    CaptureFailure,
+    DuplicateLink,
+    SharePayload,
+} from '../utils/captureTypes';
 import { CaptureError, isStorageFullError } from '../utils/errors';
 import { normalizeTitle } from '../utils/itemTitles';
 import { applyNewTime } from '../utils/itemTransitions';
-import type { Item } from '../utils/itemTypes';
 import { createEntryWriter } from './entryWriter';
 import type { NotificationService } from './notificationService';
 import type { PermissionService } from './permissionService';
 import type { ServiceContext } from './serviceContext';
 import { readShare } from './shareReader';
 import type { ThumbnailService } from './thumbnailService';
-
-export interface DuplicateLink {
-    entry: LinkEntry;
-    item: Item;
-}
 
 interface SaveRequest {
     entries: CaptureEntry[];
@@ -28,8 +29,7 @@ interface SaveRequest {
 
 interface CommitResult {
     savedItemIds: string[];
-    /** A failed entry leaves no file and no row, and can be saved again. */
-    failures: { entry: CaptureEntry; code: CaptureErrorCode }[];
+    failures: CaptureFailure[];
 }
 
 interface CaptureServiceDependencies {

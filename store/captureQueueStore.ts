@@ -1,13 +1,13 @@
 import { createStore } from 'zustand';
 
-import type { SharePayload } from '../utils/captureTypes';
+import type { CaptureOutcome, SharePayload, TypedInput } from '../utils/captureTypes';
 
 export interface CaptureInput {
     payload: SharePayload;
     /** 'manual' is the "+" button. A 'provisionalShare' is replaced by the next request. */
     source: 'manual' | 'share' | 'provisionalShare';
-    /** The title that the user typed in the request that this one replaces. */
-    editedTitle?: string;
+    /** What the user typed in the request that this one replaces. */
+    typedInput?: TypedInput;
 }
 
 interface CaptureRequest extends CaptureInput {
@@ -18,10 +18,10 @@ interface CaptureRequest extends CaptureInput {
 interface CaptureQueueState {
     /** The first request is on screen. */
     requests: CaptureRequest[];
-    lastOutcome: 'saved' | 'dismissed' | null;
+    lastOutcome: CaptureOutcome | null;
     enqueueRequest(input: CaptureInput): void;
     replaceActiveRequest(input: CaptureInput): void;
-    finishActiveRequest(outcome: 'saved' | 'dismissed'): void;
+    finishActiveRequest(outcome: CaptureOutcome): void;
     clearRequests(): void;
 }
 

@@ -1,3 +1,5 @@
+import type { Item } from './itemTypes';
+
 export interface SharedFile {
     /** A temporary URI, or null when the sending app's file could not be opened. */
     uri: string | null;
@@ -65,3 +67,24 @@ export interface CaptureDraft {
     entries: CaptureEntry[];
     refusals: CaptureRefusal[];
 }
+
+/** An entry whose save failed. It leaves no file and no row, and can be saved again. */
+export interface CaptureFailure {
+    entry: CaptureEntry;
+    code: CaptureErrorCode;
+}
+
+/** A link entry and the active item that has the same normalized URL. */
+export interface DuplicateLink {
+    entry: LinkEntry;
+    item: Item;
+}
+
+/** What the user has typed in the capture sheet. */
+export interface TypedInput {
+    text: string;
+    /** Undefined until the title field is edited. */
+    title?: string;
+}
+
+export type CaptureOutcome = 'saved' | 'dismissed';

@@ -24,7 +24,7 @@ interface CaptureFormFieldsProps {
 
 /** The part of the capture sheet above the presets: the preview or text field, and the title. */
 export function CaptureFormFields({ form }: CaptureFormFieldsProps) {
-    const { entries, refusals, typedText } = form;
+    const { entries, refusals, hasTextField } = form;
     const soleRefusal = entries.length === 0 && refusals.length === 1 ? refusals[0] : undefined;
     return (
         <>
@@ -40,7 +40,7 @@ export function CaptureFormFields({ form }: CaptureFormFieldsProps) {
                 <RefusalMessage {...soleRefusal} />
             ) : (
                 <GroupedList>
-                    {typedText === null ? (
+                    {!hasTextField ? (
                         <EntryPreviewList entries={entries} refusals={refusals} onRemoveEntry={form.removeEntry} />
                     ) : (
                         <TextField
@@ -49,11 +49,11 @@ export function CaptureFormFields({ form }: CaptureFormFieldsProps) {
                             placeholder="Paste or type a link or text"
                             multiline
                             autoCapitalize="none"
-                            value={typedText}
+                            value={form.typedInput.text}
                             onChangeText={form.changeTypedText}
                         />
                     )}
-                    {(typedText !== null || entries.length === 1) && (
+                    {(hasTextField || entries.length === 1) && (
                         <TextField
                             variant="row"
                             label="Title (optional)"

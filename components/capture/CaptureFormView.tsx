@@ -1,5 +1,5 @@
 import type { CaptureForm } from '../../hooks/useCaptureForm';
-import type { SharePayload } from '../../utils/captureTypes';
+import type { SharePayload, TypedInput } from '../../utils/captureTypes';
 import type { ReminderChoice } from '../../utils/presetLabels';
 import { PresetList } from '../scheduling/PresetList';
 import { LabelButton } from '../ui/LabelButton';
@@ -11,7 +11,7 @@ import { ContentSourceButtons } from './ContentSourceButtons';
 
 interface CaptureFormViewProps {
     form: CaptureForm;
-    onPayloadPicked?: (payload: SharePayload, editedTitle?: string) => void;
+    onPayloadPicked?: (payload: SharePayload, typedInput: TypedInput) => void;
     onTimeSelect: (reminder: ReminderChoice) => void;
     onCustomPress: () => void;
     onClose: () => void;

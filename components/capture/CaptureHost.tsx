@@ -12,7 +12,7 @@ interface CaptureHostProps {
     captureQueue: CaptureQueueStore;
 }
 
-function ActiveCapture({ captureQueue, payload, source, editedTitle }: CaptureHostProps & CaptureInput) {
+function ActiveCapture({ captureQueue, payload, source, typedInput }: CaptureHostProps & CaptureInput) {
     const { adapters, services } = useAppContext();
     const { replaceActiveRequest, finishActiveRequest } = captureQueue.getState();
     const prepareDraft = useCallback(() => services.captureService.prepareCapture(payload), [payload, services]);
@@ -24,11 +24,11 @@ function ActiveCapture({ captureQueue, payload, source, editedTitle }: CaptureHo
     return (
         <CaptureSheet
             initialDraft={isClipboardEmpty ? null : draftResult.value}
-            initialEditedTitle={editedTitle}
+            initialTypedInput={typedInput}
             onPayloadPicked={
                 isManual
-                    ? (pickedPayload, title) =>
-                          replaceActiveRequest({ payload: pickedPayload, source, editedTitle: title })
+                    ? (pickedPayload, latestTypedInput) =>
+                          replaceActiveRequest({ payload: pickedPayload, source, typedInput: latestTypedInput })
                     : undefined
             }
             onClose={finishActiveRequest}
@@ -47,7 +47,7 @@ export function CaptureHost({ captureQueue }: CaptureHostProps) {
                 captureQueue={captureQueue}
                 payload={request.payload}
                 source={request.source}
-                editedTitle={request.editedTitle}
+                typedInput={request.typedInput}
             />
         </Overlay>
     );

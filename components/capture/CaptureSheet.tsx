@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { useCaptureForm } from '../../hooks/useCaptureForm';
 import { useCaptureSave } from '../../hooks/useCaptureSave';
-import type { CaptureDraft, SharePayload } from '../../utils/captureTypes';
+import type { CaptureDraft, CaptureOutcome, SharePayload, TypedInput } from '../../utils/captureTypes';
 import type { ReminderChoice } from '../../utils/presetLabels';
 import { CustomTimePicker } from '../scheduling/CustomTimePicker';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -18,15 +18,15 @@ import { ExactAlarmOffer } from './ExactAlarmOffer';
 interface CaptureSheetProps {
     /** Null starts with the text field. */
     initialDraft: CaptureDraft | null;
-    initialEditedTitle?: string;
+    initialTypedInput?: TypedInput;
     /** When set, the sheet offers the text field and the file pickers as other sources. */
-    onPayloadPicked?: (payload: SharePayload, editedTitle?: string) => void;
-    onClose: (outcome: 'saved' | 'dismissed') => void;
+    onPayloadPicked?: (payload: SharePayload, typedInput: TypedInput) => void;
+    onClose: (outcome: CaptureOutcome) => void;
 }
 
-export function CaptureSheet({ initialDraft, initialEditedTitle, onPayloadPicked, onClose }: CaptureSheetProps) {
-    const form = useCaptureForm(initialDraft, initialEditedTitle);
-    const [outcome, setOutcome] = useState<'saved' | 'dismissed' | null>(null);
+export function CaptureSheet({ initialDraft, initialTypedInput, onPayloadPicked, onClose }: CaptureSheetProps) {
+    const form = useCaptureForm(initialDraft, initialTypedInput);
+    const [outcome, setOutcome] = useState<CaptureOutcome | null>(null);
     const [isCustomPickerOpen, setIsCustomPickerOpen] = useState(false);
     const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
     const { step, savingEntryNumber, startSave, resolveDuplicate } = useCaptureSave({
@@ -46,7 +46,7 @@ export function CaptureSheet({ initialDraft, initialEditedTitle, onPayloadPicked
         Keyboard.dismiss();
         const entries = await form.resolveEntries();
         if (entries.length === 0) setIsCustomPickerOpen(false);
-        else await startSave({ entries, title: form.title, reminder });
+        else await startSave({ entries, title: form.typedInput.title, reminder });
     }
 
     function handleDismissAttempt() {

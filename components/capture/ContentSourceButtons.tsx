@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useAppContext } from '../../hooks/useAppContext';
 import type { CaptureForm } from '../../hooks/useCaptureForm';
-import type { SharedFile, SharePayload } from '../../utils/captureTypes';
+import type { SharedFile, SharePayload, TypedInput } from '../../utils/captureTypes';
 import { KIND_APPEARANCES } from '../itemList/kindAppearances';
 import { LabelButton } from '../ui/LabelButton';
 import { Overlay } from '../ui/Overlay';
@@ -13,7 +13,7 @@ const BUTTON_PROPS = { variant: 'secondary', shape: 'pill', className: 'grow' } 
 
 interface ContentSourceButtonsProps {
     form: CaptureForm;
-    onPayloadPicked: (payload: SharePayload, editedTitle?: string) => void;
+    onPayloadPicked: (payload: SharePayload, typedInput: TypedInput) => void;
 }
 
 /** The alternatives to the clipboard that the "+" sheet offers. */
@@ -26,20 +26,15 @@ export function ContentSourceButtons({ form, onPayloadPicked }: ContentSourceBut
         setIsPicking(true);
         await runUserAction(failureTitle, async () => {
             const files = await pickFiles();
-            if (files.length > 0) onPayloadPicked({ files, text: form.typedText ?? undefined }, form.editedTitle);
+            if (files.length > 0) onPayloadPicked({ files, text: form.typedInput.text }, form.typedInput);
         });
         setIsPicking(false);
     }
 
     return (
         <View className="flex-row flex-wrap gap-2">
-            {form.typedText === null && (
-                <LabelButton
-                    {...BUTTON_PROPS}
-                    label="Type"
-                    icon="create-outline"
-                    onPress={() => form.changeTypedText('')}
-                />
+            {!form.hasTextField && (
+                <LabelButton {...BUTTON_PROPS} label="Type" icon="create-outline" onPress={form.showTextField} />
             )}
             <LabelButton
                 {...BUTTON_PROPS}

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 
 import { useTimeContext } from '../../hooks/useTimeSelector';
-import type { LinkEntry } from '../../utils/captureTypes';
-import type { Item } from '../../utils/itemTypes';
+import type { DuplicateLink } from '../../utils/captureTypes';
 import { formatShortDateTime } from '../../utils/timeLabels';
 import { AppIcon } from '../ui/AppIcon';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -12,7 +11,7 @@ import { ValueBadge } from '../ui/ValueBadge';
 import { EntryPreview } from './EntryPreview';
 
 interface DuplicatePromptProps {
-    duplicate: { entry: LinkEntry; item: Item };
+    duplicate: DuplicateLink;
     newRemindAt: number;
     onResolve: (resolution: 'update' | 'saveCopy') => void;
 }
