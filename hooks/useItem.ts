@@ -3,6 +3,7 @@ import { useCallback, useEffect } from 'react';
 import type { Item } from '../utils/itemTypes';
 import { useAppContext } from './useAppContext';
 import { useAsyncResult } from './useAsyncResult';
+import { usePinnedItem } from './usePinnedItem';
 
 export interface LoadedItem {
     item: Item;
@@ -12,7 +13,7 @@ export interface LoadedItem {
 /** Loads an item, follows its changes and protects it from the sweep. The value is null for a removed item. */
 export function useItem(itemId: string) {
     const { adapters, services, undoStore } = useAppContext();
-    const { itemService, expiryService } = services;
+    const { itemService } = services;
 
     const loadItem = useCallback(async (): Promise<LoadedItem | null> => {
         const item = await itemService.getItem(itemId);
@@ -21,7 +22,7 @@ export function useItem(itemId: string) {
     }, [itemId, itemService, undoStore]);
     const [result, reloadItem] = useAsyncResult(loadItem, adapters.logError);
 
-    useEffect(() => expiryService.pinItem(itemId), [expiryService, itemId]);
+    usePinnedItem(itemId);
     useEffect(
         () =>
             itemService.subscribeToChanges(({ itemIds }) => {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useAppContext } from '../../hooks/useAppContext';
+import { usePinnedItem } from '../../hooks/usePinnedItem';
 import type { ItemSummary } from '../../utils/itemTypes';
 import { KIND_APPEARANCES } from '../itemList/kindAppearances';
 import { RestoreSheet } from '../scheduling/RestoreSheet';
@@ -18,6 +19,7 @@ interface DoneItemSheetProps {
 export function DoneItemSheet({ item, onOpenItem, onClose }: DoneItemSheetProps) {
     const { undoStore } = useAppContext();
     const [isRestoring, setIsRestoring] = useState(false);
+    usePinnedItem(item.id);
 
     function handleOpen() {
         onClose();
