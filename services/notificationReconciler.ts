@@ -22,7 +22,7 @@ interface PassOptions {
 /** iOS rejects a trigger time that has passed when the call arrives, and Android drops the request. */
 const MIN_SCHEDULE_LEAD_MS = 5 * SECOND_MS;
 
-/** The only code that schedules, cancels or dismisses notifications. Passes must not overlap. */
+/** The only JavaScript that schedules, cancels or dismisses notifications. Passes must not overlap. */
 export function createNotificationReconciler({ adapters, itemRepository, notificationRepository }: ServiceContext) {
     const { clock, notifier, logError } = adapters;
 

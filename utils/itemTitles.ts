@@ -9,6 +9,10 @@ const MAX_EXCERPT_LENGTH = 120;
 /** An extension starts with a letter, so that 'Report v1.2' keeps its version number. */
 const FILE_EXTENSION_PATTERN = /\.[a-z][a-z\d]{1,3}$/i;
 
+export function removeFileExtension(fileName: string): string {
+    return fileName.replace(FILE_EXTENSION_PATTERN, '');
+}
+
 /** Returns '' for a blank `title`. */
 export function normalizeTitle(title: string): string {
     return formatSingleLine(sanitizeText(title), MAX_TITLE_LENGTH);
@@ -17,7 +21,7 @@ export function normalizeTitle(title: string): string {
 /** Returns the host, the file name without its extension, or the first line of the text. */
 export function getDefaultTitle({ sourceHost, fileName, text }: TitleSources): string {
     if (sourceHost) return normalizeTitle(sourceHost);
-    if (fileName) return normalizeTitle(fileName.replace(FILE_EXTENSION_PATTERN, '') || fileName);
+    if (fileName) return normalizeTitle(removeFileExtension(fileName) || fileName);
     return normalizeTitle(splitNonBlankLines(text ?? '')[0] ?? '');
 }
 

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { removeFileExtension } from '../../utils/itemTitles';
 import { truncateText } from '../../utils/text';
 import { deleteIfExists, ensureDirectoryExists, listEntries } from './storageDirectories';
 
@@ -18,7 +19,7 @@ export interface OutgoingCache {
 
 /** `displayName` comes from another app and can be any string. */
 function buildFileName(displayName: string, extension: string): string {
-    const baseName = displayName.replace(/\.[a-z][a-z\d]{2,3}$/i, '').replace(/[/\\\0]/g, '_');
+    const baseName = removeFileExtension(displayName).replace(/[/\\\0]/g, '_');
     return `${truncateText(baseName, MAX_BASE_NAME_LENGTH) || 'File'}${extension}`;
 }
 
