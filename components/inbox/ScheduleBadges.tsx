@@ -7,7 +7,7 @@ import { ValueBadge } from '../ui/ValueBadge';
 
 export function ScheduleBadges({ isDue, reminderLabel, isExpiringSoon, expiryLabel }: ScheduleLabels) {
     return (
-        <View className="mt-1.5 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+        <View className="mt-1.5 flex-row flex-wrap items-center gap-2.5 gap-y-1">
             <ValueBadge
                 size="small"
                 label={reminderLabel}

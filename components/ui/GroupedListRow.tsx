@@ -33,7 +33,7 @@ export function GroupedListRow({
     const content = (
         <>
             <IconTile icon={icon} color={color} size="small" />
-            <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+            <View className="flex-1 flex-row flex-wrap items-center justify-between gap-3 gap-y-1">
                 <AppText variant="title" color={labelColor} className="shrink">
                     {label}
                     {detailSuffix !== '' && <AppText color="subtle">{detailSuffix}</AppText>}

@@ -11,7 +11,7 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, itemCount, action }: SectionHeadingProps) {
     return (
-        <View className="mt-1.5 min-h-touch flex-row flex-wrap content-center items-center gap-x-2 px-1">
+        <View className="mt-1.5 min-h-touch flex-row flex-wrap content-center items-center gap-2 px-1">
             <AppText variant="title" color="muted" role="heading">
                 {title}
             </AppText>

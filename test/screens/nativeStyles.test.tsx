@@ -42,7 +42,7 @@ describe('roles, labels, 44-point targets and Manrope text, at 100% and 200% tex
 
     it('are each reported for a faulty control', async () => {
         await renderAsync(
-            <Pressable className="h-6 w-6">
+            <Pressable className="h-8 w-8">
                 <Text className="text-title">Go</Text>
             </Pressable>,
         );
@@ -50,8 +50,8 @@ describe('roles, labels, 44-point targets and Manrope text, at 100% and 200% tex
         expect(listScreenViolations(2)).toEqual([
             "'Go' has no label",
             "'Go' has no role",
-            "'Go' has height 24",
-            "'Go' has width 24",
+            "'Go' has height 32",
+            "'Go' has width 32",
             "'Go' has fontFamily undefined and fontWeight undefined",
             "'Go' does not fit at fontScale 2",
         ]);
