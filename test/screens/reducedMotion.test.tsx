@@ -1,15 +1,22 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-import { getAnimatedStyle } from 'react-native-reanimated';
+import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import {
+    configureReanimatedLogger,
+    getAnimatedStyle,
+    ReanimatedLogLevel,
+    ReducedMotionConfig,
+    ReduceMotion,
+} from 'react-native-reanimated';
 import Toast from 'react-native-toast-message';
 import { renderApp } from '../support/renderApp';
 import { getButton, getHeading, type ScreenElement } from '../support/screenQueries';
 import { advanceTimers, swipeRow } from '../support/userActions';
 
-// Reanimated reads the system setting from this global once, when it loads.
-jest.mock('react-native-reanimated', () => {
-    Object.assign(globalThis, { _REANIMATED_IS_REDUCED_MOTION: true });
-    return jest.requireActual('react-native-reanimated');
-});
+// ReducedMotionConfig applies to animations only. This hook always reports the system setting.
+jest.mock('react-native-reanimated', () => ({
+    __esModule: true,
+    ...jest.requireActual('react-native-reanimated'),
+    useReducedMotion: () => true,
+}));
 
 /** Far shorter than any animation. */
 const FEW_FRAMES_MS = 50;
@@ -20,7 +27,17 @@ function getVerticalOffset(element: ScreenElement | null): number {
     return style.transform?.[0]?.translateY ?? getVerticalOffset(element.parent);
 }
 
-beforeEach(() => renderApp((app) => app.saveLink({ title: 'Tides' })));
+/** ReducedMotionConfig logs a notice when it mounts, so the log level is raised for that render only. */
+async function enableReducedMotion(): Promise<void> {
+    configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+    await renderAsync(<ReducedMotionConfig mode={ReduceMotion.Always} />);
+    configureReanimatedLogger({ level: ReanimatedLogLevel.warn });
+}
+
+beforeEach(async () => {
+    await enableReducedMotion();
+    await renderApp((app) => app.saveLink({ title: 'Tides' }));
+});
 
 it('opens a sheet without sliding', async () => {
     await fireEventAsync.press(getButton('Add item'));

@@ -1,11 +1,14 @@
+import { cssInterop, remapProps } from 'nativewind';
 import { cssToReactNativeRuntimeOptions } from 'nativewind/dist/metro/common';
 import { execFileSync } from 'node:child_process';
-import { Platform } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, ScrollView, Text, TextInput, View } from 'react-native';
 import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
-import { injectData, setupAllComponents } from 'react-native-css-interop/test';
+import { injectData } from 'react-native-css-interop/test';
 
-// NativeWind skips this registration when NODE_ENV is 'test'. It logs a deprecation warning for ImageBackground.
-setupAllComponents();
+// NativeWind registers no component when NODE_ENV is 'test', and its `setupAllComponents` loads the deprecated
+// ImageBackground. These are the React Native components to which the app passes `className`.
+for (const component of [Pressable, ScrollView, Text, TextInput, View]) cssInterop(component, { className: 'style' });
+remapProps(KeyboardAvoidingView, { className: 'style' });
 
 /** Compiles the project's Tailwind classes for the current platform, with the options that Metro uses. */
 export function compileNativeStyles() {
