@@ -1,6 +1,5 @@
-import type { SharedFile } from '../../utils/captureTypes';
+import type { FilePicker } from '../../services/interfaces/sharing';
 import type { EncodedFile } from '../controls/devControlsTypes';
-import type { FakeFilePicker } from '../fakes/fakeFilePicker';
 import type { FakeFileStorage } from '../fakes/fakeFileStorage';
 import { cacheFiles, encodeFile } from './encodedFiles';
 
@@ -22,20 +21,9 @@ export async function openFileDialog(accept: string): Promise<EncodedFile[]> {
     return Promise.all(Array.from(input.files ?? [], encodeFile));
 }
 
-export function createBrowserFilePicker(fileStorage: FakeFileStorage): FakeFilePicker {
-    let nextFiles: SharedFile[] | null = null;
-
-    async function pickFiles(accept: string) {
-        const files = nextFiles ?? cacheFiles(await openFileDialog(accept), fileStorage);
-        nextFiles = null;
-        return files;
-    }
-
+export function createBrowserFilePicker(fileStorage: FakeFileStorage): FilePicker {
     return {
-        pickImages: () => pickFiles('image/*'),
-        pickPdfs: () => pickFiles('application/pdf'),
-        setNextFiles(files) {
-            nextFiles = files;
-        },
+        pickImages: async () => cacheFiles(await openFileDialog('image/*'), fileStorage),
+        pickPdfs: async () => cacheFiles(await openFileDialog('application/pdf'), fileStorage),
     };
 }

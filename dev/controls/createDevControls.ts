@@ -16,7 +16,6 @@ import {
     listItems,
     listScheduledNotifications,
     respondToNotification,
-    setNextPickedFiles,
     shareContent,
 } from './deviceCommands';
 
@@ -56,12 +55,10 @@ export function createDevControls(launcher: AppLauncher, firstLaunch: Promise<vo
         shareContent: (content) => runCommand(() => shareContent(getDevice(), content)),
         shareSample: (name) => runCommand(async () => shareContent(getDevice(), await buildSampleContent(name))),
         setClipboardText: (clipboardText) => runCommand(() => useLaunchStore.setState({ clipboardText })),
-        setNextPickedFiles: (files) => runCommand(() => setNextPickedFiles(getDevice(), files)),
         removeStoredFile: (path) => runCommand(() => getDevice().fileStorage.deleteFile(path)),
 
         setPermissionStatus: (status) =>
             runCommand(() => changePermission(getDevice(), (notifier) => notifier.setPermissionStatus(status))),
-        setPromptResult: (result) => runCommand(() => getDevice().notifier.setPromptResult(result)),
         setExactAlarmStatus: (status) =>
             runCommand(() => changePermission(getDevice(), (notifier) => notifier.setExactAlarmStatus(status))),
         respondToNotification: (notificationId, type) =>
@@ -72,6 +69,5 @@ export function createDevControls(launcher: AppLauncher, firstLaunch: Promise<vo
         listPresentedNotifications: () => runQuery(() => getDevice().notifier.listPresentedNotifications()),
         listStoredFiles: () => runQuery(() => getDevice().fileStorage.listFiles('items')),
         listOpenedUrls: () => runQuery(() => getDevice().externalApps.openedUrls),
-        listOutgoingShares: () => runQuery(() => getDevice().outgoingShare.sharedContents),
     };
 }

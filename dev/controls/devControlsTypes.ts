@@ -2,7 +2,6 @@ import type { NotificationResponse, PermissionStatus, ScheduledNotification } fr
 import type { DatabaseOpenError } from '../../utils/errors';
 import type { Item } from '../../utils/itemTypes';
 import type { DevicePlatform } from '../fakes/fakeNotifierTypes';
-import type { OutgoingContent } from '../fakes/fakeOutgoingShare';
 
 export interface EncodedFile {
     fileName: string | null;
@@ -82,14 +81,10 @@ export interface DevControls {
     shareSample(name: SampleName): Promise<void>;
     /** Replaces the browser's clipboard until the next launch. */
     setClipboardText(text: string): Promise<void>;
-    /** The next photo or PDF picker returns `files` without opening a dialog. */
-    setNextPickedFiles(files: EncodedFile[]): Promise<void>;
     /** Deletes the file at `path` and keeps its item. */
     removeStoredFile(path: string): Promise<void>;
 
     setPermissionStatus(status: PermissionStatus): Promise<void>;
-    /** Sets the user's answer to the notification permission prompt. */
-    setPromptResult(result: 'granted' | 'denied'): Promise<void>;
     /** For the 'android' platform. */
     setExactAlarmStatus(status: 'granted' | 'denied'): Promise<void>;
     /** A 'tap' also brings the app to the foreground. */
@@ -105,8 +100,6 @@ export interface DevControls {
     listStoredFiles(): Promise<string[]>;
     /** Covers the current launch. */
     listOpenedUrls(): Promise<string[]>;
-    /** Covers the current launch. */
-    listOutgoingShares(): Promise<OutgoingContent[]>;
 }
 
 declare global {

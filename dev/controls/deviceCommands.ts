@@ -2,19 +2,16 @@ import type { Services } from '../../services/createServices';
 import type { NotificationResponse } from '../../services/interfaces/notifier';
 import type { Item } from '../../utils/itemTypes';
 import { showActivity } from '../browser/browserDevice';
-import { cacheFiles, createSharePayload } from '../browser/encodedFiles';
+import { createSharePayload } from '../browser/encodedFiles';
 import type { FakeDevice } from '../fakes/fakeDevice';
 import type { FakeNotifier } from '../fakes/fakeNotifierTypes';
 import { useDeviceStore } from '../runtime/deviceStore';
-import type { DeviceOptions, EncodedFile, ShareContent } from './devControlsTypes';
+import { listStoredItems } from '../runtime/listStoredItems';
+import type { DeviceOptions, ShareContent } from './devControlsTypes';
 
 export function shareContent(device: FakeDevice, content: ShareContent): void {
     device.shareReceiver.emitShare(createSharePayload(content, device.fileStorage));
     showActivity(device.captureActivity ? 'capture' : 'main', device.appLifecycle);
-}
-
-export function setNextPickedFiles({ filePicker, fileStorage }: FakeDevice, files: EncodedFile[]): void {
-    filePicker.setNextFiles(cacheFiles(files, fileStorage));
 }
 
 export function respondToNotification(
@@ -54,12 +51,7 @@ export function applyDeviceOptions(options: Partial<DeviceOptions>): void {
 }
 
 export async function listItems({ itemService }: Services): Promise<Item[]> {
-    const summaries = [
-        ...(await itemService.listItemSummaries('active')),
-        ...(await itemService.listItemSummaries('completed')),
-    ];
-    const items = await Promise.all(summaries.map(({ id }) => itemService.getItem(id)));
-    return items.filter((item) => item !== null);
+    return [...(await listStoredItems(itemService, 'active')), ...(await listStoredItems(itemService, 'completed'))];
 }
 
 export async function listScheduledNotifications({ notifier }: FakeDevice) {

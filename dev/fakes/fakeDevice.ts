@@ -4,7 +4,7 @@ import { createFakeCaptureActivity, type FakeCaptureActivity } from './fakeCaptu
 import { createFakeClipboard } from './fakeClipboard';
 import { createFakeClock, type FakeClock } from './fakeClock';
 import { createFakeExternalApps, type FakeExternalApps } from './fakeExternalApps';
-import { createFakeFilePicker, type FakeFilePicker } from './fakeFilePicker';
+import { createFakeFilePicker } from './fakeFilePicker';
 import { createFakeFileStorage, type FakeFileStorage } from './fakeFileStorage';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
 import { createFakeLocale, type FakeLocale } from './fakeLocale';
@@ -21,7 +21,6 @@ export interface FakeDevice extends DeviceAdapters {
     captureActivity: FakeCaptureActivity | null;
     clock: FakeClock;
     externalApps: FakeExternalApps;
-    filePicker: FakeFilePicker;
     fileStorage: FakeFileStorage;
     haptics: FakeHaptics;
     locale: FakeLocale;

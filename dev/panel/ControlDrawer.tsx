@@ -13,7 +13,6 @@ export function ControlDrawer() {
             <Pressable
                 role="button"
                 aria-label="Show device controls"
-                testID="control-tab"
                 onPress={() => setIsOpen(true)}
                 className="h-16 w-3 items-center justify-center rounded-l-badge bg-raised/70 active:bg-accentFill"
             >

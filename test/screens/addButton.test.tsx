@@ -146,7 +146,7 @@ describe('file pickers', () => {
     });
 
     it('keeps a typed title when a photo is picked', async () => {
-        app.filePicker.setNextFiles([app.addImageSource('IMG_0042.png')]);
+        jest.spyOn(app.filePicker, 'pickImages').mockResolvedValue([app.addImageSource('IMG_0042.png')]);
         await enterText('Title (optional)', 'Parking spot');
 
         await pressButton('Photo');

@@ -3,6 +3,7 @@ import { act, renderAsync } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createStore } from 'zustand';
 import type { AppDependencies } from '../../app/appDependencies';
+import { listStoredItems } from '../../dev/runtime/listStoredItems';
 import type { NotificationResponse } from '../../services/interfaces/notifier';
 import type { SharePayload } from '../../utils/captureTypes';
 import type { Item, ListStatus } from '../../utils/itemTypes';
@@ -71,11 +72,7 @@ async function startProcess(context: TestContext): Promise<TestApp> {
         ...context,
         ...systemControls,
         dependencies,
-        async listItems(status = 'active') {
-            const summaries = await itemService.listItemSummaries(status);
-            const items = await Promise.all(summaries.map(({ id }) => itemService.getItem(id)));
-            return items.filter((item) => item !== null);
-        },
+        listItems: (status = 'active') => listStoredItems(itemService, status),
         async relaunchApp(onTerminated) {
             await systemControls.unmountRoots();
             await services.closeServices();
