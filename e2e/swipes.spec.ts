@@ -44,4 +44,5 @@ test('a swipe short of the threshold returns the row without opening it', async 
     await dragElement(row, { x: 60 });
 
     await expect.poll(() => row.boundingBox()).toEqual(initialBox);
+    await expect(row).toBeVisible();
 });
