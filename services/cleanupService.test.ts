@@ -1,4 +1,5 @@
 import { createTestContext, type TestContext } from '../test/support/createTestContext';
+import { flushPromises } from '../test/support/flushPromises';
 import { pauseNextCall } from '../test/support/pauseNextCall';
 
 it('deletes the stored files that no row references', async () => {
@@ -31,7 +32,7 @@ it('keeps a file that is being saved and has no row yet', async () => {
     const resumeRename = await pausedRename;
 
     await maintenanceService.runMaintenance('foreground');
-    await new Promise(setImmediate);
+    await flushPromises();
     resumeRename();
     const item = await savePromise;
 

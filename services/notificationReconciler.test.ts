@@ -1,6 +1,7 @@
 import type { DevicePlatform } from '../dev/fakes/fakeNotifierTypes';
 import { createTestContext } from '../test/support/createTestContext';
 import { pauseNextCall } from '../test/support/pauseNextCall';
+import { MINUTE_MS } from '../utils/durations';
 
 /** The link is saved at 2027-01-13T10:00Z and is due at 11:00. */
 async function createContextWithLink(platform: DevicePlatform) {
@@ -163,6 +164,16 @@ it('does not repeat a notification that iOS delivered a fraction of a second ear
     await relaunchApp();
 
     expect(await listFireTimes()).toEqual([]);
+});
+
+it('delivers a future reminder exactly once after an Android reboot and a launch', async () => {
+    const { notifier, advanceClockTo, relaunchApp, listDeliveredTitles } = await createContextWithLink('android');
+    notifier.rebootDevice(30 * MINUTE_MS);
+
+    await relaunchApp();
+    advanceClockTo('2027-01-13T12:00Z');
+
+    expect(listDeliveredTitles()).toEqual(['Tides']);
 });
 
 describe('after an Android force-stop', () => {

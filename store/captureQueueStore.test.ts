@@ -16,7 +16,7 @@ function createTestQueue() {
     };
 }
 
-it('ends the first request and records its outcome when it finishes', () => {
+it('ends only the first request when it finishes', () => {
     const { endedTexts, enqueueText, getState, listQueuedTexts } = createTestQueue();
     enqueueText('first');
     enqueueText('second');
@@ -25,6 +25,14 @@ it('ends the first request and records its outcome when it finishes', () => {
 
     expect(listQueuedTexts()).toEqual(['second']);
     expect(endedTexts).toEqual(['first']);
+});
+
+it('records the outcome of a finished request', () => {
+    const { enqueueText, getState } = createTestQueue();
+    enqueueText('first');
+
+    getState().finishActiveRequest('saved');
+
     expect(getState().lastOutcome).toBe('saved');
 });
 

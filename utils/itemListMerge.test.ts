@@ -33,9 +33,14 @@ it('moves an item whose time has changed', () => {
     expect(listMergedIds([buildItemSummary('b', { remindAt: 25 })], 'active')).toEqual(['d', 'b', 'f']);
 });
 
-it('removes an item that has left the list, and keeps the identity of the others', () => {
+it('removes the items that have left the list', () => {
     const mergedItems = mergeItemListChange(ITEMS, { changedItemIds: ['b', 'd'], changedItems: [] }, 'active');
 
-    expect(mergedItems).toHaveLength(1);
+    expect(mergedItems.map(({ id }) => id)).toEqual(['f']);
+});
+
+it('keeps the object identity of an unchanged item', () => {
+    const mergedItems = mergeItemListChange(ITEMS, { changedItemIds: ['b', 'd'], changedItems: [] }, 'active');
+
     expect(mergedItems[0]).toBe(ITEMS[2]);
 });

@@ -1,7 +1,7 @@
 import { describeOnPlatform, linking, nativeModules } from '../../test/nativeMocks';
 import { expoExternalApps } from './expoExternalApps';
 
-it('hands a URL to the system unchanged', async () => {
+it('passes a URL to the system unchanged', async () => {
     await expoExternalApps.openUrl('https://example.com/Köln?a=1#b');
 
     expect(linking.openURL).toHaveBeenCalledWith('https://example.com/Köln?a=1#b');

@@ -1,4 +1,5 @@
-import { describeOnPlatform, flushPromises, IS_ANDROID, nativeModules } from '../../test/nativeMocks';
+import { describeOnPlatform, IS_ANDROID, nativeModules } from '../../test/nativeMocks';
+import { flushPromises } from '../../test/support/flushPromises';
 import { expoHaptics } from './expoHaptics';
 
 const { impactAsync, performHapticsAsync } = nativeModules.ExpoHaptics;

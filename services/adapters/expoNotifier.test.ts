@@ -1,12 +1,12 @@
 import {
     deliverNotification,
     describeOnPlatform,
-    flushPromises,
     IS_ANDROID,
     nativeModules,
     notificationCenter,
     respondToNotification,
 } from '../../test/nativeMocks';
+import { flushPromises } from '../../test/support/flushPromises';
 import { createDeviceAdapters } from './createDeviceAdapters';
 
 const NOW = Date.parse('2027-01-13T09:00:00Z');

@@ -1,7 +1,6 @@
 import {
     deliverNewIntent,
     describeOnPlatform,
-    flushPromises,
     nativeModules,
     openAppLink,
     sendShare,
@@ -9,6 +8,7 @@ import {
     shareIntent,
     writePipe,
 } from '../../test/nativeMocks';
+import { flushPromises } from '../../test/support/flushPromises';
 import type { IncomingShare } from '../interfaces/sharing';
 import { createExpoShareReceiver } from './expoShareReceiver';
 

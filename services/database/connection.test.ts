@@ -1,5 +1,4 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
-
+import { flushPromises } from '../../test/support/flushPromises';
 import { pauseNextCall } from '../../test/support/pauseNextCall';
 import { createDatabaseFile } from '../../test/support/sqlJsDatabase';
 import { initializeConnection } from './connection';

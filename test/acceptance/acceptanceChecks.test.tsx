@@ -94,6 +94,7 @@ describe('Snooze extends expiry', () => {
         );
         await app.advanceClock(5 * DAY_MS);
         expect(screen.getByText('expires in 2 days')).toBeOnTheScreen();
+        expect(await app.listFireTimes()).toEqual(['2027-01-19T09:00:00.000Z']);
 
         await pressRow('Tides');
         await pressButton('Snooze');
@@ -140,6 +141,7 @@ describe('Delete with Undo', () => {
         const app = await renderApp((app) => app.saveLink({ title: 'Tides', remindAt }));
         await swipeRow('Tides', 'left');
         await advanceTimers(4500);
+        expect(listRowTitles()).toEqual([]);
 
         await pressButton('Undo');
         await advanceTimers(5000);

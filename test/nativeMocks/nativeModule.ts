@@ -30,7 +30,3 @@ export function createMockState<State extends object>(buildInitialState: () => S
     });
     return state;
 }
-
-export function flushPromises(): Promise<void> {
-    return new Promise((resolve) => setTimeout(resolve, 0));
-}

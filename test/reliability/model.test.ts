@@ -27,9 +27,9 @@ async function startNearPlatformLimit(platform: DevicePlatform, freeSlotCount: n
 
 describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     it.each([
-        { description: 'a pending limit of 2 to 5', startRun: startWithSmallLimit, runShare: 0.48 },
-        { description: "the platform's pending limit", startRun: startNearPlatformLimit, runShare: 0.02 },
-    ])('random sequences match the model under $description', async ({ startRun, runShare }) => {
+        { description: 'a pending limit of 2 to 5', startRun: startWithSmallLimit, runFraction: 0.48 },
+        { description: "the platform's pending limit", startRun: startNearPlatformLimit, runFraction: 0.02 },
+    ])('random sequences match the model under $description', async ({ startRun, runFraction }) => {
         const freeSlotCounts = fc.integer({ min: 2, max: 5 });
         const sequences = fc.array(stepArbitrary, { maxLength: 50, size: 'max' });
 
@@ -40,6 +40,6 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
             await run.stopApp();
         });
 
-        await fc.assert(property, { seed: SEED, numRuns: Math.ceil(RUN_COUNT * runShare) });
+        await fc.assert(property, { seed: SEED, numRuns: Math.ceil(RUN_COUNT * runFraction) });
     });
 });

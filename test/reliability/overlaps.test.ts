@@ -1,5 +1,6 @@
 import { createUndoStore } from '../../store/undoStore';
 import { createTestContext, type TestContext } from '../support/createTestContext';
+import { flushPromises } from '../support/flushPromises';
 import { pauseNextCall } from '../support/pauseNextCall';
 import { expectFilesToMatchRows } from './support/invariants';
 
@@ -42,7 +43,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
         const resumeCopy = await pausedCopy;
 
         await context.maintenanceService.runMaintenance('foreground');
-        await new Promise(setImmediate);
+        await flushPromises();
         resumeCopy();
         await save;
 
@@ -51,14 +52,14 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
         await expectFilesToMatchRows(context);
     });
 
-    it('"Delete all items" during a long copy keeps the new item whole', async () => {
+    it('"Delete all items" during a long copy keeps the file of the new item', async () => {
         const context = await createTestContext({ platform });
         const pausedCopy = pauseNextCall(context.fileStorage, 'copyFile');
         const save = context.saveImage();
         const resumeCopy = await pausedCopy;
 
         const deletion = context.itemService.deleteAllItems();
-        await new Promise(setImmediate);
+        await flushPromises();
         resumeCopy();
         await deletion;
 

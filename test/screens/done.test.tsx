@@ -79,11 +79,19 @@ it('deletes an item', async () => {
     expect(await app.listItems('completed')).toEqual([]);
 });
 
-it('opens an item in the viewer, which restores it to a custom time', async () => {
+it('opens an item in the viewer', async () => {
+    await openDone([24]);
+
+    await pressRow('Article 0');
+    await pressButton('Open');
+
+    expect(getButton('Open in browser')).toBeOnTheScreen();
+});
+
+it('restores an item from the viewer with a custom time', async () => {
     const app = await openDone([24]);
     await pressRow('Article 0');
     await pressButton('Open');
-    expect(getButton('Open in browser')).toBeOnTheScreen();
 
     await pressButton('Restore to inbox');
     await chooseCustomTime('2027-01-15T08:00:00Z');

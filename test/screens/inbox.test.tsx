@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { screen, within } from '@testing-library/react-native';
 import { colors } from '../../components/ui/themeTokens';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../utils/durations';
@@ -43,6 +44,18 @@ describe('row', () => {
         expect(row.getByText('news.example')).toBeOnTheScreen();
         expect(row.getByText('In 45 min')).toBeOnTheScreen();
         expect(row.getByText('expires in 7 days')).toBeOnTheScreen();
+    });
+
+    it.each([
+        ['link', 'link'],
+        ['text', 'reader-outline'],
+        ['image', 'image-outline'],
+        ['pdf', 'document-text-outline'],
+    ] as const)('shows the kind %s as the icon %s', async (kind, iconName) => {
+        await renderApp((app) => app.seedItems(1, () => ({ kind })));
+
+        const glyph = String.fromCodePoint(Number(Ionicons.glyphMap[iconName]));
+        expect(within(getRow('Article 0')).getByText(glyph, { includeHiddenElements: true })).toBeOnTheScreen();
     });
 
     it('shows the name of a file', async () => {

@@ -14,10 +14,7 @@ import {
 let app: TestApp;
 
 function openInbox(itemCount: number): Promise<TestApp> {
-    return renderApp((app) => {
-        app.notifier.setPermissionStatus('granted');
-        return app.seedItems(itemCount);
-    });
+    return renderApp((app) => app.seedItems(itemCount));
 }
 
 describe('selecting', () => {
@@ -90,19 +87,35 @@ describe('50 items, after a long press and Select all', () => {
         expect(screen.getByLabelText('50 active items')).toBeOnTheScreen();
     });
 
-    it.each([
+    describe.each([
         ['completeItems', ['Complete']],
         ['snoozeItems', ['Snooze', /^Tomorrow/]],
         ['deleteItems', ['Delete']],
-    ] as const)('cause one %s call and one reconciliation', async (methodName, buttonNames) => {
-        const writeItems = jest.spyOn(app.itemService, methodName);
-        // Each reconciliation lists the pending notifications once.
-        const listScheduledNotifications = jest.spyOn(app.notifier, 'listScheduledNotifications');
+    ] as const)('passed to %s', (methodName, buttonNames) => {
+        async function commitBatch() {
+            for (const buttonName of buttonNames) await pressButton(buttonName);
+            await advanceTimers(5000);
+        }
 
-        for (const buttonName of buttonNames) await pressButton(buttonName);
-        await advanceTimers(5000);
+        it('are written by one call with one SQL statement', async () => {
+            const writeItems = jest.spyOn(app.itemService, methodName);
+            const runAsync = jest.spyOn(app.database, 'runAsync');
 
-        expect(writeItems).toHaveBeenCalledTimes(1);
-        expect(listScheduledNotifications).toHaveBeenCalledTimes(1);
+            await commitBatch();
+
+            const { calls, results } = runAsync.mock;
+            const stateWrites = results.filter((_result, index) => calls[index][0].includes('UPDATE items SET status'));
+            expect(writeItems).toHaveBeenCalledTimes(1);
+            expect(await Promise.all(stateWrites.map(({ value }) => value))).toEqual([{ changes: 50 }]);
+        });
+
+        it('cause one reconciliation', async () => {
+            // Each reconciliation lists the pending notifications once.
+            const listScheduledNotifications = jest.spyOn(app.notifier, 'listScheduledNotifications');
+
+            await commitBatch();
+
+            expect(listScheduledNotifications).toHaveBeenCalledTimes(1);
+        });
     });
 });

@@ -152,9 +152,11 @@ describe('storage', () => {
         });
     });
 
-    it('shows the used size, and follows a deletion', async () => {
+    it('shows the used size', () => {
         expect(screen.getByText('12 MB')).toBeOnTheScreen();
+    });
 
+    it('updates the used size after a deletion', async () => {
         await deleteAllItems();
 
         expect(screen.getByText('0 B')).toBeOnTheScreen();

@@ -48,9 +48,14 @@ describe('preview', () => {
         expect(screen.getByText(/^4 pages/)).toBeOnTheScreen();
     });
 
-    it('marks an encrypted PDF as locked and still saves it', async () => {
+    it('marks an encrypted PDF as locked', async () => {
         await app.shareContent({ files: [await app.addPdfSource({ password: 'secret' })] });
+
         expect(screen.getByText(/^Locked/)).toBeOnTheScreen();
+    });
+
+    it('saves an encrypted PDF without its password', async () => {
+        await app.shareContent({ files: [await app.addPdfSource({ password: 'secret' })] });
 
         await pressButton(/^Tonight/);
 
@@ -148,10 +153,15 @@ describe('several files', () => {
         ]);
     });
 
-    it('shows the reason for a refused file and saves the others', async () => {
+    it('shows the name of a refused file with the reason', async () => {
         await app.shareContent({ files: [addArchiveSource(), ...addImageSources(1)] });
+
         expect(screen.getByText('Backup.zip')).toBeOnTheScreen();
         expect(screen.getByText("This content type can't be saved")).toBeOnTheScreen();
+    });
+
+    it('saves the files that were not refused', async () => {
+        await app.shareContent({ files: [addArchiveSource(), ...addImageSources(1)] });
 
         await pressButton(/^Tonight/);
 

@@ -33,14 +33,22 @@ it('shows no "Inbox zero" while the list is loading', async () => {
     expect(listRowTitles()).toEqual(['Lease']);
 });
 
-it('shows no "Inbox zero" when the list fails to load, and loads it on Try again', async () => {
-    jest.spyOn(app.itemService, 'listItemSummaries').mockRejectedValueOnce(new Error('disk I/O error'));
-    await app.openApp();
-    expect(getHeading("Couldn't load your inbox")).toBeOnTheScreen();
+describe('an Inbox list that fails to load', () => {
+    beforeEach(async () => {
+        jest.spyOn(app.itemService, 'listItemSummaries').mockRejectedValueOnce(new Error('disk I/O error'));
+        await app.openApp();
+    });
 
-    await pressButton('Try again');
+    it('shows an error instead of "Inbox zero"', () => {
+        expect(getHeading("Couldn't load your inbox")).toBeOnTheScreen();
+        expect(screen.queryByText('Inbox zero')).not.toBeOnTheScreen();
+    });
 
-    expect(listRowTitles()).toEqual(['Lease']);
+    it('is loaded on Try again', async () => {
+        await pressButton('Try again');
+
+        expect(listRowTitles()).toEqual(['Lease']);
+    });
 });
 
 it('reports a Done list that fails to load', async () => {

@@ -8,10 +8,7 @@ const ALL_TITLES = ['Article 0', 'Article 1', 'Article 2'];
 let app: TestApp;
 
 beforeEach(async () => {
-    app = await renderApp((app) => {
-        app.notifier.setPermissionStatus('granted');
-        return app.seedItems(3);
-    });
+    app = await renderApp((app) => app.seedItems(3));
 });
 
 async function listStoredTitles() {
@@ -107,7 +104,7 @@ describe('deletion', () => {
         expect(await listStoredTitles()).toEqual(['Article 1', 'Article 2']);
     });
 
-    it('does not take a link with it that is saved again during the Undo window', async () => {
+    it('does not remove a link that is saved again during the Undo window', async () => {
         await app.clipboard.writeText('https://news.example/articles/0');
         await swipeRow('Article 0', 'left');
 

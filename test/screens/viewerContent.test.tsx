@@ -139,7 +139,9 @@ describe('PDF', () => {
 
     it('shows progress until the document has loaded', async () => {
         await openViewer((app) => {
-            app.dependencies.PdfView = () => null;
+            app.dependencies.PdfView = function StalledPdfView() {
+                return null;
+            };
             return app.savePdf();
         });
 
@@ -149,7 +151,7 @@ describe('PDF', () => {
     it.each([
         ['secret', '1 / 3'],
         ['guess', 'Wrong password. Try again.'],
-    ])('answers the password "%s" with "%s"', async (password, expectedText) => {
+    ])('given the password "%s", shows "%s"', async (password, expectedText) => {
         await openViewer((app) => app.savePdf({ pageCount: 3, password: 'secret' }));
 
         await enterText('Password', password);

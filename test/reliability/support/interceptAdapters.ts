@@ -20,7 +20,7 @@ function interceptDatabase(database: Database, interceptCall: CallInterceptor): 
     return interceptMethods({ ...database, withTransactionAsync }, interceptCall);
 }
 
-/** Routes every asynchronous call to the database, the files, the thumbnails and the notifier past `interceptCall`. */
+/** Awaits `interceptCall` before each asynchronous database, file, thumbnail and notifier call. */
 export function interceptAdapters(adapters: DeviceAdapters, interceptCall: CallInterceptor): DeviceAdapters {
     return {
         ...adapters,

@@ -27,7 +27,7 @@ export function findUncoveredReminders(
     );
 }
 
-function isJustified(request: ScheduledNotification, reminders: ItemReminder[], context: TestContext): boolean {
+function matchesReminders(request: ScheduledNotification, reminders: ItemReminder[], context: TestContext): boolean {
     const { notificationId, itemId } = request;
     if (itemId !== null) {
         return reminders.some(
@@ -51,7 +51,7 @@ export async function expectNotificationsToMatch(context: TestContext, activeRem
     expect({
         excessRequests: requests.slice(notifier.maxPendingCount),
         uncoveredReminders: findUncoveredReminders(futureReminders, requests),
-        outdatedRequests: requests.filter((request) => !isJustified(request, activeReminders, context)),
+        outdatedRequests: requests.filter((request) => !matchesReminders(request, activeReminders, context)),
     }).toEqual({ excessRequests: [], uncoveredReminders: [], outdatedRequests: [] });
 }
 
