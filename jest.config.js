@@ -57,4 +57,6 @@ function createPlatformProject(platform) {
 module.exports = {
     projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
     testTimeout: 60_000,
+    // A worker with a large heap needs more than the default 500 ms to exit on a slow machine.
+    workerGracefulExitTimeout: 10_000,
 };

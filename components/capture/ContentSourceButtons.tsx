@@ -11,6 +11,11 @@ import { ProgressCover } from '../ui/ProgressCover';
 
 const BUTTON_PROPS = { variant: 'secondary', shape: 'pill', className: 'grow' } as const;
 
+/** A title typed for a text becomes its first line, so that neither replaces the other as a file's title. */
+function mergeTitleIntoText({ text, title }: TypedInput): TypedInput {
+    return text.trim() && title?.trim() ? { text: `${title}\n${text}` } : { text, title };
+}
+
 interface ContentSourceButtonsProps {
     form: CaptureForm;
     onPayloadPicked: (payload: SharePayload, typedInput: TypedInput) => void;
@@ -26,7 +31,8 @@ export function ContentSourceButtons({ form, onPayloadPicked }: ContentSourceBut
         setIsPicking(true);
         await runUserAction(failureTitle, async () => {
             const files = await pickFiles();
-            if (files.length > 0) onPayloadPicked({ files, text: form.typedInput.text }, form.typedInput);
+            const typedInput = form.hasTextField ? mergeTitleIntoText(form.typedInput) : form.typedInput;
+            if (files.length > 0) onPayloadPicked({ files, text: typedInput.text }, typedInput);
         });
         setIsPicking(false);
     }

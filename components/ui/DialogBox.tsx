@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import type { IconName } from './AppIcon';
@@ -22,6 +22,7 @@ interface DialogBoxProps {
     isConfirmDisabled?: boolean;
     onConfirm: () => void;
     onCancel: () => void;
+    /** A text field. */
     children?: ReactNode;
 }
 
@@ -50,7 +51,8 @@ export function DialogBox({
 
     return (
         <KeyboardAvoidingView behavior="padding" className="flex-1 justify-center px-6">
-            <Scrim opacity={openProgress} onPress={onCancel} />
+            {/* With a text field, a tap outside is meant for the keyboard and must not discard the input. */}
+            <Scrim opacity={openProgress} onPress={children ? Keyboard.dismiss : onCancel} />
             <Animated.View
                 style={[{ flexShrink: 1, marginTop: barTop, marginBottom: barBottom }, scaleStyle]}
                 pointerEvents="box-none"

@@ -42,6 +42,8 @@ export function ItemLoader({ itemId, positionLabel, onFinished, onBack }: ItemLo
     if (result.status === 'loaded' && result.value && !shouldSkip) {
         return (
             <ItemViewer
+                // Closes an open sheet when a notification action completes the item.
+                key={result.value.item.status}
                 {...result.value}
                 positionLabel={positionLabel}
                 runFinalAction={runFinalAction}

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../utils/durations';
 import { renderApp, type TestApp } from '../support/renderApp';
-import { getHeading } from '../support/screenQueries';
+import { getButton, getHeading } from '../support/screenQueries';
 import { advanceTimers, openTab, pressButton, pressRow, swipeRow } from '../support/userActions';
 
 let app: TestApp;
@@ -46,6 +46,15 @@ it('replaces the viewer of another item', async () => {
 
     await pressButton('Back');
     expect(getHeading('Inbox')).toBeOnTheScreen();
+});
+
+it('closes the Snooze sheet of an item that is completed from its notification', async () => {
+    await pressRow('Tides');
+    await pressButton('Snooze');
+
+    await app.respondToLatestNotification('done');
+
+    expect(getButton('Restore to inbox')).toBeOnTheScreen();
 });
 
 it('is not covered by a sheet that was left open in Settings', async () => {

@@ -39,6 +39,20 @@ describe('text typed before a photo was picked', () => {
     });
 });
 
+it('saves both a typed text and its typed title when a photo is picked', async () => {
+    jest.spyOn(app.filePicker, 'pickImages').mockResolvedValue([app.addImageSource('IMG_0042.png')]);
+    await pressButton('Add item');
+    await enterText('Link or text', 'Level 3, row F');
+    await enterText('Title (optional)', 'Parking');
+
+    await pressButton('Photo');
+    await pressButton(/^Tonight/);
+
+    expect(await app.listItems()).toContainEqual(
+        expect.objectContaining({ title: 'Parking', text: 'Parking\nLevel 3, row F' }),
+    );
+});
+
 describe('Update on a duplicate link', () => {
     beforeEach(async () => {
         await app.clipboard.writeText('https://news.example/tides');

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { DAY_MS } from '../../utils/durations';
 import { renderApp, type TestApp } from '../support/renderApp';
 import { getButton, getHeading, getRow, listRowTitles } from '../support/screenQueries';
-import { doublePressButton, enterText, pressButton, pressRow } from '../support/userActions';
+import { doublePressButton, dispatchEvent, enterText, pressButton, pressRow } from '../support/userActions';
 
 const LINK_URL = 'https://news.example/articles/tides';
 
@@ -76,6 +76,15 @@ describe('on a link', () => {
         await pressButton('Back');
 
         expect(listRowTitles()).toEqual(['Spring tides']);
+    });
+
+    it('keeps a typed title after a tap outside the Rename dialog', async () => {
+        await pressMenuItem('Rename');
+        await enterText('Title', 'Spring tides');
+
+        await dispatchEvent(screen.getByTestId('scrim', { includeHiddenElements: true }), 'press');
+
+        expect(screen.getByLabelText('Title')).toHaveDisplayValue('Spring tides');
     });
 
     it.each([
