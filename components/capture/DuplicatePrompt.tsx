@@ -7,6 +7,7 @@ import { AppIcon } from '../ui/AppIcon';
 import { ButtonRow } from '../ui/ButtonRow';
 import { GroupedList } from '../ui/GroupedList';
 import { LabelButton } from '../ui/LabelButton';
+import { SheetContent } from '../ui/SheetContent';
 import { ValueBadge } from '../ui/ValueBadge';
 import { EntryPreview } from './EntryPreview';
 
@@ -21,7 +22,7 @@ export function DuplicatePrompt({ duplicate, newRemindAt, onResolve }: Duplicate
     const oldTimeLabel = formatShortDateTime(duplicate.item.remindAt, timeContext);
     const newTimeLabel = formatShortDateTime(newRemindAt, timeContext);
     return (
-        <>
+        <SheetContent>
             <GroupedList>
                 <View className="flex-row p-3">
                     <EntryPreview entry={duplicate.entry} />
@@ -41,6 +42,6 @@ export function DuplicatePrompt({ duplicate, newRemindAt, onResolve }: Duplicate
                 <LabelButton label="Save copy" variant="secondary" onPress={() => onResolve('saveCopy')} />
                 <LabelButton label="Update" onPress={() => onResolve('update')} />
             </ButtonRow>
-        </>
+        </SheetContent>
     );
 }

@@ -1,6 +1,7 @@
 import { useReminderPermissions } from '../../hooks/useReminderPermissions';
 import { ButtonRow } from '../ui/ButtonRow';
 import { LabelButton } from '../ui/LabelButton';
+import { SheetContent } from '../ui/SheetContent';
 import { StatusMessage } from '../ui/StatusMessage';
 
 interface ExactAlarmOfferProps {
@@ -16,7 +17,7 @@ export function ExactAlarmOffer({ onAnswered }: ExactAlarmOfferProps) {
     }
 
     return (
-        <>
+        <SheetContent>
             <StatusMessage
                 icon="alarm-outline"
                 color="warning"
@@ -27,6 +28,6 @@ export function ExactAlarmOffer({ onAnswered }: ExactAlarmOfferProps) {
                 <LabelButton label="Not now" variant="secondary" onPress={onAnswered} />
                 <LabelButton label="Allow" onPress={handleAllow} />
             </ButtonRow>
-        </>
+        </SheetContent>
     );
 }

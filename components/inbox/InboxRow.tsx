@@ -17,7 +17,7 @@ import { SelectionMark } from './SelectionMark';
 import { SwipeableRow } from './SwipeableRow';
 import type { SwipeAction } from './useRowSwipe';
 
-const THUMBNAIL_SIZE = 64;
+const THUMBNAIL_SIZE = 56;
 
 const ACCESSIBILITY_ACTIONS = [
     { name: 'complete', label: 'Complete' },

@@ -22,6 +22,12 @@ export function PreviewDateTimeInput({
 
     return (
         <GroupedList>
+            <TimeFields
+                hour={dateTime.hour()}
+                minute={dateTime.minute()}
+                uses24HourClock={uses24HourClock}
+                onChange={(hour, minute) => reportChange(dateTime, hour, minute)}
+            />
             {mode === 'datetime' && (
                 <MonthGrid
                     selectedDay={dateTime}
@@ -30,12 +36,6 @@ export function PreviewDateTimeInput({
                     onSelect={(day) => reportChange(day, dateTime.hour(), dateTime.minute())}
                 />
             )}
-            <TimeFields
-                hour={dateTime.hour()}
-                minute={dateTime.minute()}
-                uses24HourClock={uses24HourClock}
-                onChange={(hour, minute) => reportChange(dateTime, hour, minute)}
-            />
         </GroupedList>
     );
 }
