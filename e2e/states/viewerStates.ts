@@ -1,4 +1,3 @@
-import type { ShareContent } from '../../dev/controls/devControlsTypes';
 import { HOUR_MS } from '../../utils/durations';
 import { openContent, seedUpcomingItems } from '../support/appActions';
 import { dragElement } from '../support/gestures';
