@@ -35,7 +35,9 @@ function CaptureContent() {
     }, [adapters, hasRequest, lastOutcome, services]);
 
     // The share arrives only after its files have been copied to the cache.
-    if (!hasRequest && lastOutcome === null) return <ProgressCover title="Getting ready" />;
+    if (!hasRequest && lastOutcome === null) {
+        return <ProgressCover title="Getting ready" onCancel={() => adapters.captureActivity?.finishActivity()} />;
+    }
     return <CaptureHost captureQueue={captureQueue} />;
 }
 

@@ -56,6 +56,16 @@ describe('capture activity', () => {
         expect(screen.getByText('Getting ready')).toBeOnTheScreen();
     });
 
+    it('finishes when the wait for a share is cancelled', async () => {
+        jest.spyOn(app.shareReceiver, 'emitShare').mockImplementation(() => undefined);
+        await app.shareContent({ text: 'Milk' });
+        await advanceTimers(300);
+
+        await pressButton('Cancel');
+
+        expect(app.captureActivity?.finishCount).toBe(1);
+    });
+
     it('leaves the splash screen to the main root', async () => {
         const hideSplashScreen = jest.spyOn(app.appLifecycle, 'hideSplashScreen');
 
