@@ -2,11 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { MINUTE_MS } from '../../utils/durations';
 import { defineStateTests, VIEWPORTS } from '../states/defineStateTests';
+import { MAX_ANIMATION_DURATION_MS, waitForAnimations } from '../support/animations';
 import { getButton } from '../support/locators';
 import { expect, test } from '../support/previewTest';
-
-/** Reanimated drives its animations from JavaScript in a browser, so Playwright cannot detect their end. */
-const MAX_ANIMATION_DURATION_MS = 450;
 
 /** A browser has no on-screen keyboard, so the viewport is reduced to the part that one leaves visible. */
 const HEIGHT_RATIO_ABOVE_KEYBOARD = 0.58;
@@ -19,7 +17,7 @@ async function writeScreenshots(page: Page, { name, hasKeyboard }: { name: strin
             width,
             height: hasKeyboard ? Math.round(height * HEIGHT_RATIO_ABOVE_KEYBOARD) : height,
         });
-        await page.waitForTimeout(MAX_ANIMATION_DURATION_MS);
+        await waitForAnimations(page);
         await page.screenshot({ path: `screenshots/${viewportName}/${name}.png`, style: HIDDEN_PANEL_TAB_CSS });
     }
 }
