@@ -1,13 +1,10 @@
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { RootScreenProps } from '../navigation/routeTypes';
 import { ItemLoader } from '../viewer/ItemLoader';
 
-export function ViewerScreen({ navigation, route }: RootScreenProps<'Viewer'>) {
+export function ViewerScreen({ route }: RootScreenProps<'Viewer'>) {
     const { itemId } = route.params;
-
-    // An action can finish after the user has already left the screen.
-    function closeViewer() {
-        if (navigation.isFocused()) navigation.goBack();
-    }
+    const closeViewer = useCloseScreen();
 
     return <ItemLoader key={itemId} itemId={itemId} onFinished={closeViewer} onBack={closeViewer} />;
 }

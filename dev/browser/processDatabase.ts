@@ -1,3 +1,4 @@
+import { wrapStatements } from '../../services/database/wrapStatements';
 import type { Database } from '../../services/interfaces/database';
 
 /**
@@ -12,11 +13,7 @@ export function createProcessDatabase(database: Database): Database {
     }
 
     return {
-        execAsync: (sql) => runUnlessClosed(() => database.execAsync(sql)),
-        runAsync: (sql, parameters) => runUnlessClosed(() => database.runAsync(sql, parameters)),
-        getAllAsync: (sql, parameters) => runUnlessClosed(() => database.getAllAsync(sql, parameters)),
-        getFirstAsync: (sql, parameters) => runUnlessClosed(() => database.getFirstAsync(sql, parameters)),
-        withTransactionAsync: (task) => database.withTransactionAsync(task),
+        ...wrapStatements(database, runUnlessClosed),
         closeAsync() {
             isClosed = true;
             return database.closeAsync();

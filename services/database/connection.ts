@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { DatabaseOpenError } from '../../utils/errors';
 import type { Database } from '../interfaces/database';
 import { LATEST_SCHEMA_VERSION, migrateDatabase } from './migrations';
+import { wrapStatements } from './wrapStatements';
 
 export interface Connection {
     database: Database;
@@ -41,14 +42,7 @@ export function convertOpenError(error: unknown): DatabaseOpenError {
 /** expo-sqlite reads a result in several native calls, and a checkpoint between them fails with SQLITE_LOCKED. */
 function serializeStatements(database: Database): Database {
     const statementMutex = new Mutex();
-    return {
-        execAsync: (sql) => statementMutex.runExclusive(() => database.execAsync(sql)),
-        runAsync: (sql, parameters) => statementMutex.runExclusive(() => database.runAsync(sql, parameters)),
-        getAllAsync: (sql, parameters) => statementMutex.runExclusive(() => database.getAllAsync(sql, parameters)),
-        getFirstAsync: (sql, parameters) => statementMutex.runExclusive(() => database.getFirstAsync(sql, parameters)),
-        withTransactionAsync: (task) => database.withTransactionAsync(task),
-        closeAsync: () => statementMutex.runExclusive(() => database.closeAsync()),
-    };
+    return wrapStatements(database, (runStatement) => statementMutex.runExclusive(runStatement));
 }
 
 /** Configures and migrates `database`. Rejects before any write when it is damaged or has a newer schema. */
